@@ -1,0 +1,36 @@
+/** Trims `text` and replaces each run of whitespace with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.trim().replace(/\s+/g, ' ');
+}
+
+/** Lowercase letters that have no canonical decomposition to a base letter. */
+const BASE_LETTERS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+};
+
+/** Removes differences of case, accents, apostrophes and whitespace. */
+export function normalizeText(text: string): string {
+  return collapseWhitespace(text)
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/[æđıłøœß]/g, letter => BASE_LETTERS[letter] ?? letter);
+}
+
+/** Formats as "1 stop" or "2 stops". */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinDetails(
+  ...parts: (string | null | undefined | false)[]
+): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,108 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import X from 'lucide-react-native/icons/x';
+import {useState, type ComponentType} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
+import {formatDate, type LocalDate} from '../lib/dates';
+import {AppText} from './AppText';
+import {Field, InputFrame, type FieldProps} from './Field';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+import {Touchable} from './Touchable';
+
+/** The picker is open while mounted, and ends with exactly one callback. */
+export interface DateTimePickerProps {
+  label: string;
+  mode: 'date' | 'time';
+  /** YYYY-MM-DD for mode "date", HH:mm for mode "time". */
+  initialValue: string;
+  minimumDate?: LocalDate;
+  /** Receives a value in the format of `initialValue`. */
+  onConfirm: (value: string) => void;
+  onCancel: () => void;
+}
+
+interface DateTimeFieldProps extends FieldProps {
+  Picker: ComponentType<DateTimePickerProps>;
+  mode: DateTimePickerProps['mode'];
+  value: string | null;
+  minimumDate?: LocalDate;
+  onChange: (value: string) => void;
+  /** For an optional field: its text and picker value while `value` is null. */
+  empty?: {text: string; pickerValue: string; onClear: () => void};
+}
+
+export function DateTimeField({
+  Picker,
+  mode,
+  value,
+  minimumDate,
+  onChange,
+  empty,
+  ...fieldProps
+}: DateTimeFieldProps) {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const {label, error} = fieldProps;
+  const initialValue = value ?? empty?.pickerValue;
+  const valueText =
+    value && mode === 'date' ? formatDate(value, 'fullShort') : value;
+  const text = valueText ?? empty?.text;
+
+  return (
+    <Field {...fieldProps}>
+      <InputFrame hasError={Boolean(error)}>
+        <Touchable
+          aria-label={`${label}: ${text}`}
+          onPress={() => {
+            Keyboard.dismiss();
+            setIsPickerOpen(true);
+          }}
+          style={styles.button}>
+          <Icon
+            icon={mode === 'date' ? Calendar : Clock}
+            color="textSecondary"
+            size={20}
+          />
+          <AppText
+            color={value ? 'textPrimary' : 'textSecondary'}
+            style={styles.text}>
+            {text}
+          </AppText>
+        </Touchable>
+        {empty && value && (
+          <IconButton
+            label={`Clear ${label.toLowerCase()}`}
+            icon={X}
+            color="textSecondary"
+            onPress={empty.onClear}
+          />
+        )}
+      </InputFrame>
+      {isPickerOpen && initialValue && (
+        <Picker
+          label={label}
+          mode={mode}
+          initialValue={initialValue}
+          minimumDate={minimumDate}
+          onConfirm={selectedValue => {
+            setIsPickerOpen(false);
+            onChange(selectedValue);
+          }}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+  },
+  text: {flexShrink: 1},
+});
