@@ -1,0 +1,132 @@
+import {setWorkerUrl} from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type PointerEvent,
+} from 'react';
+import MapLibreMap, {type MapRef} from 'react-map-gl/maplibre';
+import type {MapViewProps} from '@/services/map';
+import type {MapCamera} from '@/shared/lib/mapProjection';
+import {useIsDarkTheme} from '@/shared/theme/theme';
+import {createMapStyle} from './mapStyle';
+import {PositionDot} from './PositionDot';
+import {MAX_MOVEMENT_PIXELS, useLongPress} from './useLongPress';
+import './map.css';
+
+setWorkerUrl(workerUrl);
+
+/** MapLibre's zoom counts 512 px tiles, and `MapCamera`'s counts 256 px. */
+const ZOOM_OFFSET = 1;
+
+function toCameraOptions({center, zoom, heading}: MapCamera) {
+  return {center, zoom: zoom - ZOOM_OFFSET, bearing: heading};
+}
+
+export function MapView({
+  ref,
+  label,
+  initialCamera,
+  showsTraffic = false,
+  showsUserLocation = false,
+  onCameraIdle,
+  onDrag,
+  onLongPress,
+  children,
+}: MapViewProps) {
+  const [map, setMap] = useState<MapRef | null>(null);
+  /** The latest command that arrived before `map` existed. */
+  const pendingCameraRef = useRef<MapCamera | null>(null);
+  const isPointerDownRef = useRef(false);
+  const {startPress, trackMovement, cancelPress} = useLongPress();
+  const isDark = useIsDarkTheme();
+  const mapStyle = useMemo(
+    () => createMapStyle(isDark, showsTraffic),
+    [isDark, showsTraffic],
+  );
+
+  useEffect(() => {
+    map?.getMap().touchZoomRotate.disableRotation();
+    map?.getMap().keyboard.disableRotation();
+    if (map && pendingCameraRef.current) {
+      map.jumpTo(toCameraOptions(pendingCameraRef.current));
+      pendingCameraRef.current = null;
+    }
+  }, [map]);
+
+  useImperativeHandle(ref, () => ({
+    moveCamera(camera, duration) {
+      pendingCameraRef.current = map ? null : camera;
+      map?.easeTo({...toCameraOptions(camera), duration});
+    },
+    panCamera({center, heading}, duration) {
+      if (!map) {
+        const {zoom} = pendingCameraRef.current ?? initialCamera;
+        pendingCameraRef.current = {center, zoom, heading};
+      } else if (
+        !isPointerDownRef.current &&
+        !map.getMap().scrollZoom.isActive()
+      ) {
+        // Skipped during a gesture, because easeTo aborts gestures.
+        map.easeTo({center, bearing: heading, duration, easing: time => time});
+      }
+    },
+  }));
+
+  function handlePointerDown(event: PointerEvent) {
+    isPointerDownRef.current = true;
+    if (map && onLongPress) {
+      // Resolved now, because the camera may still move during the press.
+      const {offsetX, offsetY} = event.nativeEvent;
+      const {lat, lng} = map.unproject([offsetX, offsetY]).wrap();
+      startPress(event, () => onLongPress({lat, lng}));
+    }
+  }
+
+  function handlePointerEnd() {
+    isPointerDownRef.current = false;
+    cancelPress();
+  }
+
+  return (
+    <div
+      className="map"
+      onPointerDown={handlePointerDown}
+      onPointerMove={trackMovement}
+      onPointerUp={handlePointerEnd}
+      onPointerLeave={handlePointerEnd}
+      onContextMenu={event => event.preventDefault()}>
+      <MapLibreMap
+        ref={setMap}
+        mapStyle={mapStyle}
+        initialViewState={{
+          latitude: initialCamera.center.lat,
+          longitude: initialCamera.center.lng,
+          zoom: initialCamera.zoom - ZOOM_OFFSET,
+          bearing: initialCamera.heading,
+        }}
+        locale={{'Map.Title': label}}
+        attributionControl={false}
+        clickTolerance={MAX_MOVEMENT_PIXELS}
+        dragRotate={false}
+        touchPitch={false}
+        bearingSnap={0}
+        onDragStart={() => onDrag()}
+        onMoveEnd={({target, viewState}) => {
+          const {lat, lng} = target.getCenter().wrap();
+          onCameraIdle({
+            center: {lat, lng},
+            zoom: viewState.zoom + ZOOM_OFFSET,
+            heading: (viewState.bearing + 360) % 360,
+          });
+        }}>
+        {children}
+        {showsUserLocation && <PositionDot />}
+      </MapLibreMap>
+    </div>
+  );
+}

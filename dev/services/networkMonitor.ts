@@ -1,0 +1,13 @@
+import type {NetworkMonitor} from '@/services/services';
+import {useOptions} from '../options';
+
+export const networkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    listener(useOptions.getState().network === 'online');
+    return useOptions.subscribe(({network}, previous) => {
+      if (network !== previous.network) {
+        listener(network === 'online');
+      }
+    });
+  },
+};
