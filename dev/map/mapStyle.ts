@@ -10,7 +10,7 @@ const LIGHT_PALETTE = {
   park: '#CFE5C3',
   water: '#B7D6EE',
   road: '#FFFFFF',
-  outline: '#DADFD8',
+  outline: '#D3D9D2',
   house: '#DBDEE5',
   label: '#5F6B7A',
   parkLabel: '#3F7046',
@@ -21,7 +21,7 @@ const DARK_PALETTE: typeof LIGHT_PALETTE = {
   park: '#162B25',
   water: '#12304A',
   road: '#2B3644',
-  outline: '#222C39',
+  outline: '#283341',
   house: '#202A36',
   label: '#93A1B2',
   parkLabel: '#7FB08E',
@@ -153,7 +153,7 @@ export function createMapStyle(
       {
         ...createLabelLayer('town', palette.label, {
           'text-size': 16,
-          'text-offset': [0, -1],
+          'text-offset': [0, -2.4],
         }),
         maxzoom: 13,
       },

@@ -51,8 +51,8 @@ const METERS_PER_DEGREE = {lat: 111_195, lng: 83_280};
 /** Bends the grid slightly, so that the streets curve. */
 export function toCoordinate({x, y}: GridPoint): Coordinate {
   return {
-    lat: ORIGIN.lat + (y + 30 * Math.cos(x / 340)) / METERS_PER_DEGREE.lat,
-    lng: ORIGIN.lng + (x + 30 * Math.sin(y / 210)) / METERS_PER_DEGREE.lng,
+    lat: ORIGIN.lat + (y + 16 * Math.cos(x / 420)) / METERS_PER_DEGREE.lat,
+    lng: ORIGIN.lng + (x + 16 * Math.sin(y / 330)) / METERS_PER_DEGREE.lng,
   };
 }
 

@@ -16,7 +16,7 @@ import {createRandom, getCyclicItem} from './random';
 const LAST_MINUTE = 24 * 60 - 1;
 const MINUTES_PER_STOP = 0.75;
 const MAX_ROUTE_MINUTES = 300;
-const COMPLETED_FRACTION = 0.4;
+const COMPLETED_FRACTION = 0.45;
 
 /** For each past day, how many minutes behind schedule the route started. */
 const PAST_DELAYS = [0, 4, -5, 0, 9, -3, 0, -6, 2, 0, -2, 6, -4, 0];
@@ -52,7 +52,7 @@ function assignTargetTimes(customers: Customer[], startMinute: number) {
       index % 20 === 5
         ? Math.ceil(plannedMinute / 5) * 5
         : Math.ceil((Math.max(plannedMinute, 0) + 20) / 30) * 30;
-    const hasTarget = index % 6 !== 4;
+    const hasTarget = index % 6 !== 3;
     return {
       ...customer,
       targetTime: hasTarget ? formatMinute(targetMinute) : null,
