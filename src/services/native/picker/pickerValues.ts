@@ -1,0 +1,36 @@
+import dayjs from 'dayjs';
+import {toLocalDate} from '@/shared/lib/dates';
+import type {DateTimePickerProps} from '@/shared/ui/DateTimeField';
+
+/** No daylight-saving change falls on this date, so every time exists on it. */
+const TIME_REFERENCE_DATE = '2001-01-10';
+
+interface PickerDates {
+  value: Date;
+  minimumDate?: Date;
+}
+
+/** Returns local dates for the library, with `value` raised to the minimum. */
+export function getPickerDates({
+  mode,
+  initialValue,
+  minimumDate,
+}: DateTimePickerProps): PickerDates {
+  if (mode === 'time') {
+    return {value: dayjs(`${TIME_REFERENCE_DATE}T${initialValue}`).toDate()};
+  }
+  const date =
+    minimumDate && initialValue < minimumDate ? minimumDate : initialValue;
+  return {
+    // The result keeps this time of day, and noon exists on every date.
+    value: dayjs(`${date}T12:00`).toDate(),
+    minimumDate: minimumDate ? dayjs(minimumDate).toDate() : undefined,
+  };
+}
+
+export function formatPickerValue(
+  mode: DateTimePickerProps['mode'],
+  date: Date,
+): string {
+  return mode === 'date' ? toLocalDate(date) : dayjs(date).format('HH:mm');
+}
