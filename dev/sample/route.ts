@@ -22,7 +22,7 @@ interface Area {
   streets: [number, number];
 }
 
-/** Drives north on the first avenue, south on the next, and so on. */
+/** Drives south on the first avenue, north on the next, and so on. */
 function createRoute({avenues, streets}: Area, houseCount: number): Route {
   const random = createRandom(104_729);
   const selectedHouses = new Set(
@@ -51,7 +51,7 @@ function createRoute({avenues, streets}: Area, houseCount: number): Route {
       ...stopPositions.map(y => ({x: southEnd.x, y})),
       getIntersection(index, streets[1]),
     ];
-    const isNorthbound = (index - avenues[0]) % 2 === 0;
+    const isNorthbound = (index - avenues[0]) % 2 === 1;
     route.houses.push(...(isNorthbound ? houses : houses.toReversed()));
     route.waypoints.push(
       ...(isNorthbound ? waypoints : waypoints.toReversed()),
