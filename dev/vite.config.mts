@@ -11,26 +11,31 @@ const WORKLET_PACKAGE_PATTERN =
   /node_modules\/(react-native-(reanimated|worklets|gesture-handler|reorderable-list)|@gorhom\/bottom-sheet)\/.*\.js$/;
 const WORKLET_SOURCE_PATTERN = /^(?!.*node_modules).*\/src\/.*\.tsx?$/;
 
-const workletsPlugin: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: {
-      id: [WORKLET_PACKAGE_PATTERN, WORKLET_SOURCE_PATTERN],
-      code: /worklet|reanimated|gesture/i,
+/** Compiles worklets in modules whose id matches. The code must be JavaScript. */
+function createWorkletsPlugin(...idPatterns: RegExp[]): Plugin {
+  return {
+    name: 'worklets',
+    transform: {
+      filter: {
+        id: idPatterns,
+        code: /worklet|reanimated|gesture/i,
+      },
+      async handler(code, filename) {
+        const result = await transformAsync(code, {
+          filename,
+          babelrc: false,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: {plugins: ['jsx']},
+          plugins: [
+            ['react-native-worklets/plugin', {omitNativeOnlyData: true}],
+          ],
+        });
+        return result?.code ? {code: result.code, map: result.map} : null;
+      },
     },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: {plugins: ['jsx']},
-        plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
-      });
-      return result?.code ? {code: result.code, map: result.map} : null;
-    },
-  },
-};
+  };
+}
 
 function resolvePath(relativePath: string): string {
   return fileURLToPath(new URL(relativePath, import.meta.url));
@@ -40,7 +45,10 @@ export default defineConfig(({mode}) => {
   const define = {global: 'globalThis', __DEV__: `${mode === 'development'}`};
   return {
     root: resolvePath('.'),
-    plugins: [react(), workletsPlugin],
+    plugins: [
+      react(),
+      createWorkletsPlugin(WORKLET_PACKAGE_PATTERN, WORKLET_SOURCE_PATTERN),
+    ],
     define,
     resolve: {
       alias: {'react-native': 'react-native-web', '@': resolvePath('../src')},
@@ -48,7 +56,8 @@ export default defineConfig(({mode}) => {
     },
     optimizeDeps: {
       rolldownOptions: {
-        plugins: [workletsPlugin],
+        // The dependency scan passes `src` to these plugins as TypeScript.
+        plugins: [createWorkletsPlugin(WORKLET_PACKAGE_PATTERN)],
         resolve: {extensions},
         transform: {define},
       },
