@@ -27,7 +27,7 @@ export interface MapViewProps {
   /** Called when a gesture or a camera command has finished moving the map. */
   onCameraIdle: (camera: MapCamera) => void;
   /** Called at least once per drag, and never for a camera command. */
-  onDrag: () => void;
+  onDrag?: () => void;
   onLongPress?: (coordinate: Coordinate) => void;
   /** `MapMarker` elements. */
   children?: ReactNode;

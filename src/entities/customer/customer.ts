@@ -32,6 +32,7 @@ export interface Customer extends CustomerFields {
 }
 
 export const MAX_CUSTOMER_COUNT = 3000;
+export const MAX_ADDRESS_LENGTH = 200;
 export const SAME_LOCATION_RADIUS_METERS = 5;
 
 export const isCustomer = createObjectGuard<Customer>({

@@ -6,21 +6,16 @@ import {
   type Timestamp,
 } from '@/shared/lib/dates';
 import {
-  createArrayGuard,
-  createEnumGuard,
-  createNullableGuard,
   createObjectGuard,
   createPatternGuard,
   isInteger,
-  isString,
 } from '@/shared/lib/guards';
 
-const ENTRY_STATUSES = ['pending', 'delivered', 'skipped'] as const;
+export const ENTRY_STATUSES = ['pending', 'delivered', 'skipped'] as const;
 
 export type EntryStatus = (typeof ENTRY_STATUSES)[number];
 
 export interface LogEntry {
-  /** Unique across dates, so an id from one day matches nothing on another. */
   id: string;
   dayLogId: string;
   customerId: string;
@@ -45,23 +40,6 @@ export interface DaySummary {
   late: number;
 }
 
-const isLogEntry = createObjectGuard<LogEntry>({
-  id: isString,
-  dayLogId: isString,
-  customerId: isString,
-  status: createEnumGuard(ENTRY_STATUSES),
-  deliveredAt: createNullableGuard(isString),
-  targetTimeSnapshot: createNullableGuard(isString),
-  addressSnapshot: isString,
-});
-
-export const isDayLog = createObjectGuard<DayLog>({
-  id: isString,
-  date: createPatternGuard(DATE_PATTERN),
-  createdAt: isString,
-  entries: createArrayGuard(isLogEntry),
-});
-
 export const isDaySummary = createObjectGuard<DaySummary>({
   date: createPatternGuard(DATE_PATTERN),
   delivered: isInteger,
@@ -71,6 +49,11 @@ export const isDaySummary = createObjectGuard<DaySummary>({
 
 export function createDayLog(date: LocalDate, createdAt: Timestamp): DayLog {
   return {id: date, date, createdAt, entries: []};
+}
+
+/** Unique across dates, so an id from one day matches nothing on another. */
+export function getEntryId(dayLogId: string, customerId: string): string {
+  return `${dayLogId}/${customerId}`;
 }
 
 /** Compares to the minute: 05:00:59 is on time for a target of 05:00. */

@@ -1,12 +1,12 @@
 import type {Customer} from '@/entities/customer/customer';
 import {sortByRouteOrder} from '@/entities/customer/routeOrder';
 import type {Vacation} from '@/entities/vacation/vacation';
-import type {DayLog, LogEntry} from './dayLog';
+import {getEntryId, type DayLog, type LogEntry} from './dayLog';
 import {createSchedulePredicate} from './schedule';
 
 function createLogEntry(dayLog: DayLog, customer: Customer): LogEntry {
   return {
-    id: `${dayLog.id}/${customer.id}`,
+    id: getEntryId(dayLog.id, customer.id),
     dayLogId: dayLog.id,
     customerId: customer.id,
     status: 'pending',

@@ -1,5 +1,4 @@
 import {
-  isDayLog,
   isDaySummary,
   summarizeDayLog,
   type DayLog,
@@ -15,6 +14,7 @@ import {
   type RecordChanges,
   type Repository,
 } from '../repository';
+import {decodeDayLog, encodeDayLog, isStoredDayLog} from './dayLogFormat';
 import {
   COLLECTION_GUARDS,
   DAY_LOG_KEY_PREFIX,
@@ -57,7 +57,9 @@ export function createRepository(storage: KeyValueStorage): Repository {
 
   async function loadDayLog(date: LocalDate): Promise<DayLog | null> {
     const key = getDayLogKey(date);
-    return parseValue(await storage.getMany([key]), key, isDayLog);
+    const values = await storage.getMany([key]);
+    const storedLog = parseValue(values, key, isStoredDayLog);
+    return storedLog && decodeDayLog(storedLog);
   }
 
   /** Resolves to null when the index is malformed. */
@@ -123,7 +125,9 @@ export function createRepository(storage: KeyValueStorage): Repository {
     const values: (readonly [string, unknown])[] = [
       [FORMAT_VERSION_KEY, FORMAT_VERSION],
       ...Object.entries(collections),
-      ...dayLogs.map(dayLog => [getDayLogKey(dayLog.date), dayLog] as const),
+      ...dayLogs.map(
+        dayLog => [getDayLogKey(dayLog.date), encodeDayLog(dayLog)] as const,
+      ),
       ...indexes,
     ];
     await storage.setMany(

@@ -24,6 +24,7 @@ export const LIGHT_COLORS = {
   overlayBorder: '#16202E',
   onOverlay: '#FFFFFF',
   markerOutline: '#FFFFFF',
+  illustrationSky: '#1B2F52',
   backdrop: 'rgba(6, 10, 16, 0.5)',
   shadow: 'rgba(16, 24, 38, 0.22)',
 };
@@ -57,6 +58,7 @@ export const DARK_COLORS: ThemeColors = {
   overlayBorder: '#36455A',
   onOverlay: '#EEF2F7',
   markerOutline: '#EEF2F7',
+  illustrationSky: '#1B2A45',
   backdrop: 'rgba(0, 0, 0, 0.62)',
   shadow: 'rgba(0, 0, 0, 0.5)',
 };

@@ -1,11 +1,17 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
-import {useState, type ComponentType} from 'react';
+import {useState, type ComponentType, type ReactNode} from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 import {Keyboard, StyleSheet} from 'react-native';
 import {formatDate, type LocalDate} from '../lib/dates';
 import {AppText} from './AppText';
-import {Field, InputFrame, type FieldProps} from './Field';
+import {Field, InputFrame} from './Field';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Touchable} from './Touchable';
@@ -22,34 +28,42 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
-interface DateTimeFieldProps extends FieldProps {
+interface DateTimeFieldProps<Values extends FieldValues> extends Pick<
+  DateTimePickerProps,
+  'label' | 'mode' | 'minimumDate'
+> {
+  control: Control<Values>;
+  name: FieldPathByValue<Values, string | null>;
   Picker: ComponentType<DateTimePickerProps>;
-  mode: DateTimePickerProps['mode'];
-  value: string | null;
-  minimumDate?: LocalDate;
-  onChange: (value: string) => void;
-  /** For an optional field: its text and picker value while `value` is null. */
-  empty?: {text: string; pickerValue: string; onClear: () => void};
+  /** Makes the field optional: its text and picker value while it is null. */
+  empty?: {text: string; pickerValue: string};
+  footer?: ReactNode;
 }
 
-export function DateTimeField({
+/** A date or time that is bound to a react-hook-form field. */
+export function DateTimeField<Values extends FieldValues>({
+  control,
+  name,
+  label,
   Picker,
   mode,
-  value,
   minimumDate,
-  onChange,
   empty,
-  ...fieldProps
-}: DateTimeFieldProps) {
+  footer,
+}: DateTimeFieldProps<Values>) {
+  const {
+    field: {ref, value: fieldValue, onChange},
+    fieldState: {error},
+  } = useController({control, name});
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const {label, error} = fieldProps;
+  const value: string | null = fieldValue;
   const initialValue = value ?? empty?.pickerValue;
   const valueText =
     value && mode === 'date' ? formatDate(value, 'fullShort') : value;
   const text = valueText ?? empty?.text;
 
   return (
-    <Field {...fieldProps}>
+    <Field ref={ref} label={label} error={error?.message} footer={footer}>
       <InputFrame hasError={Boolean(error)}>
         <Touchable
           aria-label={`${label}: ${text}`}
@@ -74,7 +88,7 @@ export function DateTimeField({
             label={`Clear ${label.toLowerCase()}`}
             icon={X}
             color="textSecondary"
-            onPress={empty.onClear}
+            onPress={() => onChange(null)}
           />
         )}
       </InputFrame>

@@ -18,25 +18,20 @@ export const RevealFieldContext = createContext<
 >(null);
 
 /** react-hook-form calls `focus` on the first invalid field. */
-export interface FieldHandle {
+interface FieldHandle {
   focus: () => void;
 }
 
-export interface FieldProps {
+interface FieldProps {
   ref?: Ref<FieldHandle>;
   label: string;
   error?: string;
   /** Rendered below the input, such as suggestions. */
   footer?: ReactNode;
+  children: ReactNode;
 }
 
-export function Field({
-  ref,
-  label,
-  error,
-  footer,
-  children,
-}: FieldProps & {children: ReactNode}) {
+export function Field({ref, label, error, footer, children}: FieldProps) {
   const styles = useStyles();
   const viewRef = useRef<View>(null);
   const revealField = use(RevealFieldContext);
@@ -61,7 +56,7 @@ export function Field({
   );
 }
 
-export function FieldError({message}: {message: string}) {
+function FieldError({message}: {message: string}) {
   const styles = useStyles();
   return (
     <View style={styles.error}>

@@ -6,8 +6,9 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
 import {useEffect, type ReactNode} from 'react';
-import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBackButton} from '../lib/useBackButton';
 import {createThemedStyles} from '../theme/theme';
 
 const ANIMATION = {duration: 200};
@@ -17,7 +18,7 @@ interface SheetProps {
   label: string;
   /** Called for a swipe down, a backdrop tap and Android's back button. */
   onClose: () => void;
-  /** Rendered at the app's root, outside the navigation and form contexts. */
+  /** Rendered at the app's root, outside the contexts of the screen. */
   children: ReactNode;
 }
 
@@ -27,17 +28,7 @@ export function Sheet({label, onClose, children}: SheetProps) {
   const insets = useSafeAreaInsets();
 
   useEffect(() => Keyboard.dismiss(), []);
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <Portal>

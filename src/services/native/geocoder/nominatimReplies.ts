@@ -1,8 +1,8 @@
+import {MAX_ADDRESS_LENGTH} from '@/entities/customer/customer';
 import type {Coordinate} from '@/shared/lib/geo';
 import {isString} from '@/shared/lib/guards';
 import {collapseWhitespace} from '@/shared/lib/text';
 
-const MAX_ADDRESS_LENGTH = 200;
 /** The address fields that can name a house's street, in order of preference. */
 const STREET_FIELDS = ['road', 'pedestrian', 'footway', 'place', 'hamlet'];
 

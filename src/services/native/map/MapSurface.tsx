@@ -108,7 +108,7 @@ export function MapSurface({
       onRegionChangeComplete={controller.handleIdle}
       onPanDrag={() => {
         controller.handleDrag();
-        onDrag();
+        onDrag?.();
       }}
       onLongPress={({nativeEvent}) =>
         onLongPress?.(fromLatLng(nativeEvent.coordinate))
