@@ -1,0 +1,75 @@
+import {
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {MAX_CUSTOMER_COUNT} from '@/entities/customer/customer';
+import {ValueTooLargeError} from '@/services/repository';
+import type {FormStatus} from '@/shared/ui/FormScreen';
+import {CustomerLimitError} from './records/customerReducers';
+
+function getSaveErrorMessage(error: unknown): string {
+  if (error instanceof CustomerLimitError) {
+    return `A route holds up to ${MAX_CUSTOMER_COUNT} customers. Delete one to add another.`;
+  }
+  if (error instanceof ValueTooLargeError) {
+    return 'Porchlight has no room for more records of this kind. Delete old ones or shorten notes, then try again.';
+  }
+  return 'Couldn’t save. Check that your phone has free space, then try again.';
+}
+
+/**
+ * Runs a screen's save once, closes the screen when it succeeds, and asks
+ * before leaving while `isDirty`.
+ */
+export function useSaveSession(isDirty: boolean) {
+  const navigation = useNavigation();
+  const phaseRef = useRef<'editing' | 'saving' | 'saved'>('editing');
+  const [isSaving, setIsSaving] = useState(false);
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty || isSaving, ({data}) => {
+    if (phaseRef.current === 'saved') {
+      navigation.dispatch(data.action);
+    } else if (phaseRef.current === 'editing') {
+      setExitAction(data.action);
+    }
+  });
+
+  /** `save` resolves to false to keep the screen open without an error. */
+  async function runSave(save: () => Promise<unknown>) {
+    if (phaseRef.current !== 'editing') {
+      return;
+    }
+    phaseRef.current = 'saving';
+    setIsSaving(true);
+    setSaveError(null);
+    const result = await save().catch((error: unknown) => {
+      setSaveError(getSaveErrorMessage(error));
+      return false;
+    });
+    if (result === false) {
+      phaseRef.current = 'editing';
+      setIsSaving(false);
+    } else {
+      phaseRef.current = 'saved';
+      navigation.goBack();
+    }
+  }
+
+  const status: FormStatus = {
+    isSaving,
+    saveError,
+    discardPrompt: exitAction && {
+      onConfirm() {
+        setExitAction(null);
+        navigation.dispatch(exitAction);
+      },
+      onCancel: () => setExitAction(null),
+    },
+  };
+
+  return {status, runSave};
+}
