@@ -1,0 +1,112 @@
+import MapPinSearch from 'lucide-react-native/icons/map-pin-search';
+import {useMemo, useRef, useState} from 'react';
+import {useController} from 'react-hook-form';
+import {Keyboard, type TextInput} from 'react-native';
+import type {Customer} from '@/entities/customer/customer';
+import {isFormattedCoordinate} from '@/shared/lib/geo';
+import {AppText} from '@/shared/ui/AppText';
+import {Chip, ChipRow} from '@/shared/ui/Chip';
+import {TextField} from '@/shared/ui/TextField';
+import type {CustomerFormControl} from '../model/customerSchema';
+import {getNearbyStreets, getStreetCompletions} from '../model/suggestions';
+import type {CustomerPin} from '../model/useCustomerPin';
+
+const LOOKUP_HINTS: Record<string, string> = {
+  pending: 'Looking up the address…',
+  failed: 'No address found. Type it, or save the position as it is.',
+};
+
+interface AddressFieldProps {
+  control: CustomerFormControl;
+  customerPin: CustomerPin;
+  otherCustomers: Customer[];
+}
+
+export function AddressField({
+  control,
+  customerPin,
+  otherCustomers,
+}: AddressFieldProps) {
+  const {pin, lookupStatus, searchStatus, markAddressTyped, findAddress} =
+    customerPin;
+  const inputRef = useRef<TextInput>(null);
+  const [isCursorAtStart, setIsCursorAtStart] = useState(false);
+  const {
+    field: {value: address, onChange: setAddress},
+  } = useController({control, name: 'address'});
+
+  const streets = useMemo(
+    () => (pin ? getNearbyStreets(otherCustomers, pin) : []),
+    [otherCustomers, pin],
+  );
+  const completions =
+    lookupStatus === 'found' ? [] : getStreetCompletions(streets, address);
+  const canFindAddress =
+    !pin && address.trim() !== '' && searchStatus !== 'searching';
+  const hint =
+    searchStatus === 'searching'
+      ? LOOKUP_HINTS.pending
+      : LOOKUP_HINTS[lookupStatus];
+
+  function applyCompletion(completion: (typeof completions)[number]) {
+    markAddressTyped();
+    setAddress(completion.address);
+    if (completion.hasHouseNumber) {
+      Keyboard.dismiss();
+    } else {
+      setIsCursorAtStart(true);
+      inputRef.current?.focus();
+    }
+  }
+
+  return (
+    <TextField
+      control={control}
+      name="address"
+      label="Address"
+      inputRef={inputRef}
+      autoCapitalize="words"
+      autoCorrect={false}
+      selectTextOnFocus={isFormattedCoordinate(address)}
+      selection={isCursorAtStart ? {start: 0, end: 0} : undefined}
+      onChangeText={() => {
+        setIsCursorAtStart(false);
+        markAddressTyped();
+      }}
+      onSubmitEditing={() => canFindAddress && void findAddress()}
+      footer={
+        <>
+          {hint && (
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              aria-live="polite">
+              {hint}
+            </AppText>
+          )}
+          {(completions.length > 0 || canFindAddress) && (
+            <ChipRow>
+              {completions.map(completion => (
+                <Chip
+                  key={completion.street}
+                  label={completion.street}
+                  onPress={() => applyCompletion(completion)}
+                />
+              ))}
+              {canFindAddress && (
+                <Chip
+                  label="Find on map"
+                  icon={MapPinSearch}
+                  onPress={() => {
+                    Keyboard.dismiss();
+                    void findAddress();
+                  }}
+                />
+              )}
+            </ChipRow>
+          )}
+        </>
+      }
+    />
+  );
+}
