@@ -1,0 +1,27 @@
+import type {RoutePosition} from '@/entities/customer/routeOrder';
+import type {Stop} from '@/entities/day-log/stop';
+
+/**
+ * Returns the route position of the stop that moves from `fromIndex` to
+ * `toIndex`: after its new predecessor, or before its successor when first.
+ * Stops of deleted customers have no position and are passed over.
+ */
+export function getDropPosition(
+  stops: readonly Stop[],
+  fromIndex: number,
+  toIndex: number,
+): RoutePosition | null {
+  if (toIndex < 0 || toIndex >= stops.length) {
+    return null;
+  }
+  const otherStops = stops.filter((_, index) => index !== fromIndex);
+  const predecessor = otherStops
+    .slice(0, toIndex)
+    .filter(stop => stop.customer)
+    .at(-1);
+  if (predecessor) {
+    return {side: 'after', customerId: predecessor.customerId};
+  }
+  const successor = otherStops.find(stop => stop.customer);
+  return successor ? {side: 'before', customerId: successor.customerId} : null;
+}
