@@ -21,6 +21,7 @@ interface RenderOptions extends RecordChanges {
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
 export function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
   return act(async () =>
     appStateListeners.forEach(listener => listener(state)),
   );
@@ -55,6 +56,7 @@ export async function renderApp({
   };
 
   async function launchApp() {
+    AppState.currentState = 'active';
     const services = {
       ...fakes,
       MapView,

@@ -13,11 +13,13 @@ import {
   UnreadableRecordsScreen,
 } from './StartupScreens';
 import {useAppLifecycle} from './useAppLifecycle';
+import {useBackgroundWriteRetry} from './useBackgroundWriteRetry';
 
 /** The entry point supplies `services` and the safe-area context. */
 export function App({services}: {services: Services}) {
   // The stores are outside the error boundary, so unsaved changes survive a crash.
   const [stores] = useState(() => createStores(services));
+  useBackgroundWriteRetry(stores.recordsStore);
   return (
     <GestureHandlerRootView style={styles.root}>
       <ServicesContext value={services}>

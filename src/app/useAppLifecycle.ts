@@ -1,21 +1,11 @@
-import {useEffect, useState} from 'react';
-import {AppState} from 'react-native';
+import {useEffect} from 'react';
 import {useServices} from '@/services/services';
 import {getMillisecondsUntilMidnight} from '@/shared/lib/dates';
 import {useRecordsState, useStores} from '@/store/storeHooks';
+import {useIsForeground} from './useIsForeground';
 
 /** Bounds the delay before a change of the system clock is noticed. */
 const MAX_DATE_CHECK_INTERVAL_MS = 60_000;
-
-/** iOS's "inactive" state, such as under a system dialog, counts as foreground. */
-function useIsForeground(): boolean {
-  const [appState, setAppState] = useState(AppState.currentState);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', setAppState);
-    return () => subscription.remove();
-  }, []);
-  return appState !== 'background';
-}
 
 /** Loads the records, and runs the watches and timers in the foreground only. */
 export function useAppLifecycle() {
@@ -29,9 +19,6 @@ export function useAppLifecycle() {
     if (isForeground) {
       void recordsStore.loadRecords();
       viewStore.dismissExpiredNotice();
-    } else if (recordsStore.getState().hasWriteFailed) {
-      // The system may end the process while it is in the background.
-      void recordsStore.retryWrite();
     }
   }, [isForeground, recordsStore, viewStore]);
 

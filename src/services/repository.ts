@@ -1,7 +1,7 @@
 import type {Complaint} from '@/entities/complaint/complaint';
 import type {Customer} from '@/entities/customer/customer';
 import type {DayLog, DaySummary} from '@/entities/day-log/dayLog';
-import type {Settings} from '@/entities/settings/settings';
+import {DEFAULT_SETTINGS, type Settings} from '@/entities/settings/settings';
 import type {Tip} from '@/entities/tip/tip';
 import type {Vacation} from '@/entities/vacation/vacation';
 import type {LocalDate} from '@/shared/lib/dates';
@@ -13,7 +13,18 @@ export interface Collections {
   tips: Tip[];
   complaints: Complaint[];
   settings: Settings;
+  /** The date for which the day filter and follow mode were last reset. */
+  lastOpenedDate: LocalDate | null;
 }
+
+export const EMPTY_COLLECTIONS: Collections = {
+  customers: [],
+  vacations: [],
+  tips: [],
+  complaints: [],
+  settings: DEFAULT_SETTINGS,
+  lastOpenedDate: null,
+};
 
 export interface RecordChanges extends Partial<Collections> {
   dayLogs?: DayLog[];

@@ -10,10 +10,14 @@ import {createRecordsStore} from './records/createRecordsStore';
 export type Stores = ReturnType<typeof createStores>;
 
 export function createStores({repository, locationSource, device}: Services) {
-  const recordsStore = createRecordsStore(repository);
+  const viewStore = createViewStore();
+  const recordsStore = createRecordsStore(repository, () =>
+    viewStore.showNotice(
+      'Porchlight has no room for this change. Delete customers you no longer need, then try again.',
+    ),
+  );
   const locationStore = createLocationStore(locationSource);
   const routeStore = createRouteStore(recordsStore, locationStore);
-  const viewStore = createViewStore();
   const recordActions = createRecordActions(recordsStore);
   const stopActions = createStopActions(recordActions, viewStore, device);
 

@@ -1,64 +1,59 @@
+import {shallow} from 'zustand/shallow';
 import {
   isDaySummary,
   summarizeDayLog,
   type DayLog,
   type DaySummary,
 } from '@/entities/day-log/dayLog';
-import {DEFAULT_SETTINGS} from '@/entities/settings/settings';
 import type {LocalDate} from '@/shared/lib/dates';
-import {createArrayGuard, isInteger} from '@/shared/lib/guards';
+import {createArrayGuard} from '@/shared/lib/guards';
 import {
-  NewerFormatError,
+  EMPTY_COLLECTIONS,
   UnreadableValueError,
   type Collections,
   type RecordChanges,
   type Repository,
 } from '../repository';
-import {decodeDayLog, encodeDayLog, isStoredDayLog} from './dayLogFormat';
+import {decodeDayLog, isStoredDayLog} from './dayLogFormat';
 import {
-  COLLECTION_GUARDS,
   DAY_LOG_KEY_PREFIX,
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
   getDayLogKey,
   getSummaryIndexKey,
+  isStorageEmpty,
+  parseCollections,
   parseValue,
-  serializeValue,
+  REQUIRED_KEYS,
+  serializeChanges,
   type KeyValueStorage,
 } from './storageFormat';
 
 const isSummaryIndex = createArrayGuard(isDaySummary);
 
 export function createRepository(storage: KeyValueStorage): Repository {
-  /** The indexes that `saveChanges` has written, so a tick reads nothing. */
-  const writtenIndexes = new Map<string, DaySummary[]>();
+  /** Whether storage holds `REQUIRED_KEYS`; undefined until they are read. */
+  let isInitialized: boolean | undefined;
+  /** The stored indexes that `saveChanges` has seen, so a tick reads nothing. */
+  const cachedIndexes = new Map<string, DaySummary[] | null>();
 
   async function loadCollections(): Promise<Collections> {
-    const guards = COLLECTION_GUARDS;
-    const values = await storage.getMany([
-      FORMAT_VERSION_KEY,
-      ...Object.keys(guards),
-    ]);
-    const version = parseValue(values, FORMAT_VERSION_KEY, isInteger);
-    if (version !== null && version > FORMAT_VERSION) {
-      throw new NewerFormatError(
-        `Stored format ${version} is newer than format ${FORMAT_VERSION}.`,
-      );
-    }
-    return {
-      customers: parseValue(values, 'customers', guards.customers) ?? [],
-      vacations: parseValue(values, 'vacations', guards.vacations) ?? [],
-      tips: parseValue(values, 'tips', guards.tips) ?? [],
-      complaints: parseValue(values, 'complaints', guards.complaints) ?? [],
-      settings:
-        parseValue(values, 'settings', guards.settings) ?? DEFAULT_SETTINGS,
-    };
+    const values = await storage.getMany(REQUIRED_KEYS);
+    const isEmpty = isStorageEmpty(values);
+    const collections = isEmpty ? EMPTY_COLLECTIONS : parseCollections(values);
+    isInitialized = !isEmpty;
+    return collections;
   }
 
   async function loadDayLog(date: LocalDate): Promise<DayLog | null> {
     const key = getDayLogKey(date);
     const values = await storage.getMany([key]);
     const storedLog = parseValue(values, key, isStoredDayLog);
+    if (storedLog && storedLog.date !== date) {
+      throw new UnreadableValueError(
+        `Key "${key}" holds the log of ${storedLog.date}.`,
+      );
+    }
     return storedLog && decodeDayLog(storedLog);
   }
 
@@ -75,7 +70,7 @@ export function createRepository(storage: KeyValueStorage): Repository {
     }
   }
 
-  /** Replaces a malformed index for one read. Omits unreadable day logs. */
+  /** Omits unreadable day logs. */
   async function computeSummaries(dates: LocalDate[]): Promise<DaySummary[]> {
     const summaries: DaySummary[] = [];
     for (const date of dates) {
@@ -87,20 +82,17 @@ export function createRepository(storage: KeyValueStorage): Repository {
     return summaries;
   }
 
+  /** The logs are the source of truth: one that no index lists is read itself. */
   async function loadSummaries(): Promise<DaySummary[]> {
     const dates = (await storage.getAllKeys())
       .filter(key => key.startsWith(DAY_LOG_KEY_PREFIX))
       .map(key => key.slice(DAY_LOG_KEY_PREFIX.length));
-    const indexes = await Promise.all(
-      [...new Set(dates.map(getSummaryIndexKey))].map(
-        async key =>
-          (await loadSummaryIndex(key)) ??
-          computeSummaries(
-            dates.filter(date => getSummaryIndexKey(date) === key),
-          ),
-      ),
-    );
-    return indexes.flat();
+    const indexKeys = [...new Set(dates.map(getSummaryIndexKey))];
+    const indexes = await Promise.all(indexKeys.map(loadSummaryIndex));
+    const summaries = indexes.flatMap(index => index ?? []);
+    const indexedDates = new Set(summaries.map(({date}) => date));
+    const unindexedDates = dates.filter(date => !indexedDates.has(date));
+    return [...summaries, ...(await computeSummaries(unindexedDates))];
   }
 
   /** Returns the indexes that `dayLogs` change, except malformed ones. */
@@ -108,34 +100,38 @@ export function createRepository(storage: KeyValueStorage): Repository {
     const indexes = new Map<string, DaySummary[]>();
     for (const dayLog of dayLogs) {
       const key = getSummaryIndexKey(dayLog.date);
-      const index =
-        indexes.get(key) ??
-        writtenIndexes.get(key) ??
-        (await loadSummaryIndex(key));
-      if (index) {
+      if (!cachedIndexes.has(key)) {
+        cachedIndexes.set(key, await loadSummaryIndex(key));
+      }
+      const index = indexes.get(key) ?? cachedIndexes.get(key);
+      const summary = summarizeDayLog(dayLog);
+      const storedSummary = index?.find(({date}) => date === dayLog.date);
+      if (index && !shallow(storedSummary, summary)) {
         const otherSummaries = index.filter(({date}) => date !== dayLog.date);
-        indexes.set(key, [...otherSummaries, summarizeDayLog(dayLog)]);
+        indexes.set(key, [...otherSummaries, summary]);
       }
     }
     return indexes;
   }
 
-  async function saveChanges({dayLogs = [], ...collections}: RecordChanges) {
-    const indexes = await buildSummaryIndexes(dayLogs);
-    const values: (readonly [string, unknown])[] = [
-      [FORMAT_VERSION_KEY, FORMAT_VERSION],
-      ...Object.entries(collections),
-      ...dayLogs.map(
-        dayLog => [getDayLogKey(dayLog.date), encodeDayLog(dayLog)] as const,
-      ),
-      ...indexes,
-    ];
-    await storage.setMany(
-      Object.fromEntries(
-        values.map(([key, value]) => [key, serializeValue(key, value)]),
-      ),
-    );
-    indexes.forEach((index, key) => writtenIndexes.set(key, index));
+  async function saveChanges(changes: RecordChanges) {
+    if (isInitialized === undefined) {
+      // Rejects for unreadable or newer data, which must not be overwritten.
+      await loadCollections();
+    }
+    const entries: Record<string, string> = isInitialized
+      ? serializeChanges(changes)
+      : {
+          [FORMAT_VERSION_KEY]: JSON.stringify(FORMAT_VERSION),
+          ...serializeChanges({...EMPTY_COLLECTIONS, ...changes}),
+        };
+    const indexes = await buildSummaryIndexes(changes.dayLogs ?? []);
+    indexes.forEach((index, key) => {
+      entries[key] = JSON.stringify(index);
+    });
+    await storage.setMany(entries);
+    isInitialized = true;
+    indexes.forEach((index, key) => cachedIndexes.set(key, index));
   }
 
   return {loadCollections, loadDayLog, loadSummaries, saveChanges};

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import {createStore} from 'zustand';
 import {createDayLog, type DayLog} from '@/entities/day-log/dayLog';
 import {NewerFormatError, type Repository} from '@/services/repository';
+import {exceedsSizeLimit} from '@/services/storage/storageFormat';
 import {
   getCurrentDate,
   getCurrentTimestamp,
@@ -37,10 +38,15 @@ function resetDailySettings(records: Records, today: LocalDate): Records {
   return {
     ...records,
     settings: {...records.settings, lastDayFilter, followOn: true},
+    lastOpenedDate: today,
   };
 }
 
-export function createRecordsStore(repository: Repository) {
+/** `onSizeLimitExceeded` is called when `applyChange` refuses a change as too large. */
+export function createRecordsStore(
+  repository: Repository,
+  onSizeLimitExceeded?: () => void,
+) {
   const store = createStore<RecordsState>(() => ({
     loadStatus: 'loading',
     today: getCurrentDate(),
@@ -52,6 +58,9 @@ export function createRecordsStore(repository: Repository) {
   /** Serializes every read and write, and every change of `today`. */
   const enqueue = pLimit(1);
   let storedRecords = EMPTY_RECORDS;
+
+  /** Until it is true, `records` is a placeholder that must never be written. */
+  const isReady = () => getState().loadStatus === 'ready';
 
   async function writeRecords(records: Records) {
     const changes = getRecordChanges(storedRecords, records);
@@ -88,7 +97,10 @@ export function createRecordsStore(repository: Repository) {
         dayLog ?? createDayLog(date, getCurrentTimestamp()),
       );
     }
-    if (!dayLog || date !== getState().today) {
+    // Without a stored date, only an existing log shows that a day was opened.
+    const lastOpenedDate =
+      records.lastOpenedDate ?? (dayLog && getState().today);
+    if (date !== lastOpenedDate) {
       records = resetDailySettings(records, date);
     }
     setState({
@@ -101,14 +113,20 @@ export function createRecordsStore(repository: Repository) {
 
   async function openDateIfChanged() {
     const date = getCurrentDate();
-    if (date !== getState().today) {
+    if (isReady() && date !== getState().today) {
       await openDate(date);
+    }
+  }
+
+  async function reopenDate() {
+    if (isReady()) {
+      await openDate(getCurrentDate());
     }
   }
 
   function loadRecords(): Promise<void> {
     return enqueue(async () => {
-      if (getState().loadStatus === 'ready') {
+      if (isReady()) {
         return;
       }
       setState({loadStatus: 'loading'});
@@ -130,15 +148,26 @@ export function createRecordsStore(repository: Repository) {
   }
 
   /**
-   * Applies `reducer` at once and writes in the background. Returns false, and
-   * applies nothing, when the date has changed since the screen was rendered.
+   * Applies `reducer` at once and writes in the background. Returns false when
+   * nothing was applied: `reducer` had no effect, its result is too large to
+   * store, or the date has changed since the screen was rendered.
    */
   function applyChange(reducer: RecordsReducer): boolean {
-    if (getCurrentDate() !== getState().today) {
+    if (!isReady() || getCurrentDate() !== getState().today) {
       void enqueue(openDateIfChanged);
       return false;
     }
-    setState({records: reduceRecords(getState().records, reducer)});
+    const records = reduceRecords(getState().records, reducer);
+    const changes = getRecordChanges(getState().records, records);
+    if (!changes) {
+      return false;
+    }
+    // Once applied, an oversized value would make every later write fail.
+    if (exceedsSizeLimit(changes)) {
+      onSizeLimitExceeded?.();
+      return false;
+    }
+    setState({records});
     void enqueue(writeCurrentRecords);
     return true;
   }
@@ -146,6 +175,9 @@ export function createRecordsStore(repository: Repository) {
   /** Applies `reducer` only after its result is written; otherwise rejects. */
   function saveChange(reducer: RecordsReducer): Promise<void> {
     return enqueue(async () => {
+      if (!isReady()) {
+        throw new Error('saveChange requires loadStatus "ready".');
+      }
       await openDateIfChanged();
       const baseRecords = getState().records;
       const savedRecords = reduceRecords(baseRecords, reducer);
@@ -166,7 +198,7 @@ export function createRecordsStore(repository: Repository) {
     applyChange,
     saveChange,
     refreshDate: () => enqueue(openDateIfChanged),
-    reloadTodayLog: () => enqueue(() => openDate(getCurrentDate())),
+    reloadTodayLog: () => enqueue(reopenDate),
     retryWrite: () => enqueue(writeCurrentRecords),
   };
 }

@@ -1,7 +1,11 @@
+import {shallow} from 'zustand/shallow';
 import type {DayLog} from '@/entities/day-log/dayLog';
 import {syncDayLog} from '@/entities/day-log/syncDayLog';
-import {DEFAULT_SETTINGS} from '@/entities/settings/settings';
-import type {Collections, RecordChanges} from '@/services/repository';
+import {
+  EMPTY_COLLECTIONS,
+  type Collections,
+  type RecordChanges,
+} from '@/services/repository';
 import type {LocalDate} from '@/shared/lib/dates';
 
 /** Immutable: a changed collection or log is a new object. */
@@ -13,14 +17,7 @@ export interface Records extends Collections {
 /** Must be pure: the store may apply it more than once. */
 export type RecordsReducer = (records: Records, today: LocalDate) => Records;
 
-export const EMPTY_RECORDS: Records = {
-  customers: [],
-  vacations: [],
-  tips: [],
-  complaints: [],
-  settings: DEFAULT_SETTINGS,
-  dayLogs: {},
-};
+export const EMPTY_RECORDS: Records = {...EMPTY_COLLECTIONS, dayLogs: {}};
 
 export function setDayLog(records: Records, dayLog: DayLog): Records {
   return records.dayLogs[dayLog.date] === dayLog
@@ -42,7 +39,7 @@ export function getRecordChanges(
   {dayLogs, ...collections}: Records,
 ): RecordChanges | null {
   const changedCollections = Object.entries(collections).filter(
-    ([name, value]) => stored[name as keyof Collections] !== value,
+    ([name, value]) => !shallow(stored[name as keyof Collections], value),
   );
   const changedDayLogs = Object.values(dayLogs).filter(
     dayLog => stored.dayLogs[dayLog.date] !== dayLog,
