@@ -15,7 +15,7 @@ import {
 } from '@/shared/lib/guards';
 
 /**
- * A tuple takes 40% of the bytes of an object. Logs are never deleted, and
+ * A tuple takes about 40% of the bytes of an object. Logs are never deleted, and
  * Android's backup quota is 25 MB.
  */
 type StoredEntry = [
