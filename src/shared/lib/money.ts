@@ -15,7 +15,10 @@ const AMOUNT_PATTERNS = [
 ];
 
 export function parseAmount(input: string): AmountParseResult {
-  const text = input.replace(/^\s*[$£€]|[$£€]\s*$/, '').trim();
+  const text = input
+    .replace(/^\s*[$£€]|[$£€]\s*$/, '')
+    .replace(/\s*([.,])\s*/g, '$1')
+    .trim();
   if (text === '') {
     return {error: 'empty'};
   }

@@ -19,7 +19,7 @@ export function normalizeText(text: string): string {
   return collapseWhitespace(text)
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(/[\u0300-\u036f'‘’]/g, '')
     .replace(/[æđıłøœß]/g, letter => BASE_LETTERS[letter] ?? letter);
 }
 
