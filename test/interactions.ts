@@ -52,3 +52,19 @@ export function getMarkerBadge(name: Name) {
 export function withinRegion(label: string) {
   return within(screen.getByLabelText(label));
 }
+
+/** Presses twice before React or storage can respond to the first press. */
+export async function doublePressButton(name: Name) {
+  const button = screen.getByRole('button', {name});
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+/** Returns the "<n> Maple Avenue" texts on screen as house numbers, in order. */
+export function getHouseNumbers(): number[] {
+  return screen
+    .queryAllByText(/^\d+ Maple Avenue$/)
+    .map(text => parseInt(text.props.children, 10));
+}

@@ -25,13 +25,13 @@ function getSaveErrorMessage(error: unknown): string {
  */
 export function useSaveSession(isDirty: boolean) {
   const navigation = useNavigation();
-  const phaseRef = useRef<'editing' | 'saving' | 'saved'>('editing');
+  const phaseRef = useRef<'editing' | 'saving' | 'closing'>('editing');
   const [isSaving, setIsSaving] = useState(false);
   const [saveError, setSaveError] = useState<string | null>(null);
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty || isSaving, ({data}) => {
-    if (phaseRef.current === 'saved') {
+    if (phaseRef.current === 'closing') {
       navigation.dispatch(data.action);
     } else if (phaseRef.current === 'editing') {
       setExitAction(data.action);
@@ -54,7 +54,7 @@ export function useSaveSession(isDirty: boolean) {
       phaseRef.current = 'editing';
       setIsSaving(false);
     } else {
-      phaseRef.current = 'saved';
+      phaseRef.current = 'closing';
       navigation.goBack();
     }
   }
@@ -65,7 +65,10 @@ export function useSaveSession(isDirty: boolean) {
     discardPrompt: exitAction && {
       onConfirm() {
         setExitAction(null);
-        navigation.dispatch(exitAction);
+        if (phaseRef.current === 'editing') {
+          phaseRef.current = 'closing';
+          navigation.dispatch(exitAction);
+        }
       },
       onCancel: () => setExitAction(null),
     },

@@ -5,6 +5,7 @@ import {useState, type ComponentType, type ReactNode} from 'react';
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -37,6 +38,8 @@ interface DateTimeFieldProps<Values extends FieldValues> extends Pick<
   Picker: ComponentType<DateTimePickerProps>;
   /** Makes the field optional: its text and picker value while it is null. */
   empty?: {text: string; pickerValue: string};
+  /** A field that is validated again when this one changes. */
+  dependentField?: FieldPath<Values>;
   footer?: ReactNode;
 }
 
@@ -49,12 +52,13 @@ export function DateTimeField<Values extends FieldValues>({
   mode,
   minimumDate,
   empty,
+  dependentField,
   footer,
 }: DateTimeFieldProps<Values>) {
   const {
     field: {ref, value: fieldValue, onChange},
     fieldState: {error},
-  } = useController({control, name});
+  } = useController({control, name, rules: {deps: dependentField}});
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const value: string | null = fieldValue;
   const initialValue = value ?? empty?.pickerValue;

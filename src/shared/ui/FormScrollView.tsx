@@ -12,7 +12,7 @@ export function FormScrollView({children}: {children: ReactNode}) {
   const viewportRef = useRef({offset: 0, height: 0});
 
   function revealActiveField() {
-    if (!contentRef.current) {
+    if (!contentRef.current || viewportRef.current.height === 0) {
       return;
     }
     activeFieldRef.current?.measureLayout(

@@ -30,6 +30,8 @@ export function TextField<Values extends FieldValues>({
   trailing,
   footer,
   onChangeText,
+  onFocus,
+  onBlur,
   ...inputProps
 }: TextFieldProps<Values>) {
   const {
@@ -52,8 +54,14 @@ export function TextField<Values extends FieldValues>({
             onChange(text);
             onChangeText?.(text);
           }}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
         />
         {trailing}
       </InputFrame>

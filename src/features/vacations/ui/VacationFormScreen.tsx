@@ -30,6 +30,7 @@ export function VacationFormScreen({route}: StackScreenProps<'VacationForm'>) {
       <DateTimeField
         control={control}
         name="startDate"
+        dependentField="endDate"
         label="First day away"
         mode="date"
         Picker={DateTimePicker}
