@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useCallback} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
+import type {Customer} from '@/entities/customer/customer';
 import {NO_CUSTOMERS_MESSAGE} from '@/entities/day-log/emptyRouteMessages';
 import {joinDetails} from '@/shared/lib/text';
 import {createThemedStyles, getFloatingShadow} from '@/shared/theme/theme';
@@ -28,6 +29,13 @@ export function CustomersScreen() {
     (customerId: string) => navigation.navigate('CustomerDetail', {customerId}),
     [navigation],
   );
+
+  const listRef = useRef<FlashListRef<Customer>>(null);
+
+  // The best matches come first, so each query starts at the top.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [query]);
 
   function renderContent() {
     if (customerCount === 0) {
@@ -54,6 +62,7 @@ export function CustomersScreen() {
     }
     return (
       <FlashList
+        ref={listRef}
         data={matches}
         extraData={activeVacations}
         keyExtractor={customer => customer.id}
