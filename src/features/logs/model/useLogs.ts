@@ -2,7 +2,7 @@ import {useCallback} from 'react';
 import {summarizeDayLog} from '@/entities/day-log/dayLog';
 import {useServices} from '@/services/services';
 import type {LocalDate} from '@/shared/lib/dates';
-import {useStores} from '@/store/storeHooks';
+import {useRecords} from '@/store/storeHooks';
 import {getLogRows} from './logRows';
 import {useStorageRead} from './useStorageRead';
 
@@ -10,28 +10,26 @@ import {useStorageRead} from './useStorageRead';
 
 export function useLogRows() {
   const {repository} = useServices();
-  const {recordsStore} = useStores();
+  const openLogs = useRecords(records => records.dayLogs);
   return useStorageRead(
     useCallback(async () => {
       const storedSummaries = await repository.loadSummaries();
-      const openLogs = Object.values(recordsStore.getState().records.dayLogs);
-      return getLogRows([...storedSummaries, ...openLogs.map(summarizeDayLog)]);
-    }, [recordsStore, repository]),
+      const openSummaries = Object.values(openLogs).map(summarizeDayLog);
+      return getLogRows([...storedSummaries, ...openSummaries]);
+    }, [openLogs, repository]),
   );
 }
 
 export function useDayLog(date: LocalDate) {
   const {repository} = useServices();
-  const {recordsStore} = useStores();
+  const openLog = useRecords(records => records.dayLogs[date]);
   return useStorageRead(
     useCallback(async () => {
-      const dayLog =
-        recordsStore.getState().records.dayLogs[date] ??
-        (await repository.loadDayLog(date));
+      const dayLog = openLog ?? (await repository.loadDayLog(date));
       if (!dayLog) {
         throw new Error(`No day log is stored for ${date}.`);
       }
       return dayLog;
-    }, [date, recordsStore, repository]),
+    }, [date, openLog, repository]),
   );
 }

@@ -4,15 +4,22 @@ import {useCallback, useState} from 'react';
 type ReadState<T> =
   {status: 'loading' | 'failed'} | {status: 'loaded'; value: T};
 
-/** Calls `read` each time the screen gains focus. `read` must be memoized. */
+/**
+ * Calls `read` when the screen gains focus, and when `read` changes while the
+ * screen is focused. `read` must be memoized.
+ */
 export function useStorageRead<T>(read: () => Promise<T>) {
   const [state, setState] = useState<ReadState<T>>({status: 'loading'});
 
   const startRead = useCallback(() => {
+    let isCurrent = true;
     read().then(
-      value => setState({status: 'loaded', value}),
-      () => setState({status: 'failed'}),
+      value => isCurrent && setState({status: 'loaded', value}),
+      () => isCurrent && setState({status: 'failed'}),
     );
+    return () => {
+      isCurrent = false;
+    };
   }, [read]);
 
   useFocusEffect(startRead);

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {formatDate} from '@/shared/lib/dates';
 import {AppText} from '@/shared/ui/AppText';
@@ -48,7 +49,7 @@ function renderRow({item}: {item: LogRow}) {
   );
 }
 
-function LogList({rows}: {rows: LogRow[]}) {
+const LogList = memo(function LogList({rows}: {rows: LogRow[]}) {
   const navigation = useNavigation();
   if (rows.length === 0) {
     return (
@@ -74,7 +75,7 @@ function LogList({rows}: {rows: LogRow[]}) {
       contentContainerStyle={styles.list}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: {paddingHorizontal: 16, paddingBottom: 12},
