@@ -18,8 +18,13 @@ export interface LocationState {
   lastFix: LocationFix | null;
   /** `lastFix` while it is recent and accurate enough for distances. */
   position: Coordinate | null;
-  /** As `position`, but constant while the driver is stationary. */
+  /**
+   * As `position`, but constant while the driver is stationary and through up
+   * to 30 s of inaccurate fixes.
+   */
   stablePosition: Coordinate | null;
+  /** The timestamp of the latest fix that was accurate enough for distances. */
+  lastAccurateFixTime: number;
   /** The direction of travel; null below 1.5 m/s. */
   heading: number | null;
   /** The latest non-null `heading`. */
@@ -32,7 +37,15 @@ const NO_POSITION = {position: null, stablePosition: null, heading: null};
 
 function reduceFix(state: LocationState, fix: LocationFix): LocationState {
   if (fix.accuracyMeters > MAX_ACCURACY_METERS) {
-    return {...state, ...NO_POSITION, status: 'tracking', lastFix: fix};
+    const isBriefLoss =
+      fix.timestamp - state.lastAccurateFixTime <= MAX_FIX_AGE_MS;
+    return {
+      ...state,
+      ...NO_POSITION,
+      status: 'tracking',
+      lastFix: fix,
+      stablePosition: isBriefLoss ? state.stablePosition : null,
+    };
   }
   const speed = fix.speedMetersPerSecond;
   const heading = speed >= MIN_HEADING_SPEED ? fix.headingDegrees : null;
@@ -45,6 +58,7 @@ function reduceFix(state: LocationState, fix: LocationFix): LocationState {
     lastFix: fix,
     position: fix,
     stablePosition: isStationary ? state.stablePosition : fix,
+    lastAccurateFixTime: fix.timestamp,
     heading,
     lastHeading: heading ?? state.lastHeading,
   };
@@ -55,6 +69,7 @@ export function createLocationStore(locationSource: LocationSource) {
     ...NO_POSITION,
     status: 'searching',
     lastFix: null,
+    lastAccurateFixTime: 0,
     lastHeading: 0,
   }));
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -79,6 +94,10 @@ export function createLocationStore(locationSource: LocationSource) {
 
   /** Returns the function that stops the watch. */
   function startWatch(): () => void {
+    // Permission may have been granted since; the source repeats a refusal.
+    if (store.getState().status === 'denied') {
+      store.setState({status: 'searching'});
+    }
     scheduleFixExpiry();
     const stopWatch = locationSource.watchPosition({
       onFix(fix) {

@@ -2,7 +2,11 @@ import {createStore} from 'zustand';
 import type {Customer} from '@/entities/customer/customer';
 import {sortByRouteOrder} from '@/entities/customer/routeOrder';
 import {countEntries, type EntryCounts} from '@/entities/day-log/dayLog';
-import {getNextStop, type PendingStop} from '@/entities/day-log/nextStop';
+import {
+  getNextStop,
+  isPendingStop,
+  type PendingStop,
+} from '@/entities/day-log/nextStop';
 import {createSchedulePredicate} from '@/entities/day-log/schedule';
 import {
   getLogStops,
@@ -35,6 +39,22 @@ function getSelectedDate({today, records}: RecordsState): LocalDate {
   return getUpcomingDate(today, records.settings.lastDayFilter);
 }
 
+/**
+ * Returns the previous next stop as it appears in `stops`. Returns null when a
+ * stop has become pending, so that an undone stop can be next again.
+ */
+function findRetainedStop(
+  previousRoute: RouteState,
+  stops: Stop[],
+): PendingStop | null {
+  const pendingStops = stops.filter(isPendingStop);
+  if (pendingStops.length > (previousRoute.counts?.pending ?? 0)) {
+    return null;
+  }
+  const customerId = previousRoute.nextStop?.customerId;
+  return pendingStops.find(stop => stop.customerId === customerId) ?? null;
+}
+
 /** Derives the selected day's route from the records and the location. */
 export function createRouteStore(
   recordsStore: RecordsStore,
@@ -64,10 +84,12 @@ export function createRouteStore(
       state.today !== previousState.today ||
       customers !== previousState.records.customers ||
       vacations !== previousState.records.vacations;
+    const hasModeChanged =
+      settings.nextStopMode !== previousState.records.settings.nextStopMode;
     const hasRouteChanged =
       hasScheduleChanged ||
       selectTodayLog(state) !== selectTodayLog(previousState) ||
-      settings.nextStopMode !== previousState.records.settings.nextStopMode;
+      hasModeChanged;
     if (!hasRouteChanged) {
       return;
     }
@@ -88,7 +110,10 @@ export function createRouteStore(
       scheduledCustomers,
       stops,
       counts: dayLog ? countEntries(dayLog.entries) : null,
-      nextStop: selectNextStop(stops, null),
+      nextStop: selectNextStop(
+        stops,
+        hasModeChanged ? null : findRetainedStop(route, stops),
+      ),
     });
   });
 
@@ -96,7 +121,10 @@ export function createRouteStore(
     if (state.stablePosition !== previousState.stablePosition) {
       const {stops, nextStop} = store.getState();
       const currentStop = previousState.stablePosition ? nextStop : null;
-      store.setState({nextStop: selectNextStop(stops, currentStop)});
+      const selectedStop = selectNextStop(stops, currentStop);
+      if (selectedStop !== nextStop) {
+        store.setState({nextStop: selectedStop});
+      }
     }
   });
 

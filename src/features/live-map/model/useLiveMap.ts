@@ -4,14 +4,16 @@ import {useServices} from '@/services/services';
 import type {Coordinate} from '@/shared/lib/geo';
 import {useStores} from '@/store/storeHooks';
 import type {MapLayout} from './cameraGeometry';
-import {createCameraController} from './createCameraController';
+import {createViewportController} from './createViewportController';
+import {createTapGuard} from './tapGuard';
 
 export function useLiveMap(layout: MapLayout, focusCoordinate?: Coordinate) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const {device} = useServices();
   const stores = useStores();
-  const [controller] = useState(() => createCameraController(stores, layout));
+  const [controller] = useState(() => createViewportController(stores, layout));
+  const [tapGuard] = useState(createTapGuard);
   const [selectedCustomerId, selectCustomer] = useState<string | null>(null);
 
   useEffect(() => controller.setLayout(layout), [controller, layout]);
@@ -29,15 +31,16 @@ export function useLiveMap(layout: MapLayout, focusCoordinate?: Coordinate) {
 
   function handleLongPress(pin: Coordinate) {
     device.triggerHaptic();
-    if (controller.zoomInIfTooWide(pin)) {
-      stores.viewStore.showNotice('Zoomed in. Now long-press the house.');
-    } else {
+    if (controller.pickHouse(pin)) {
       navigation.navigate('CustomerForm', {pin});
+    } else {
+      stores.viewStore.showNotice('Zoomed in. Now long-press the house.');
     }
   }
 
   return {
     controller,
+    tapGuard,
     isFocused,
     selectedCustomerId,
     selectCustomer,

@@ -3,11 +3,11 @@ import type {Coordinate} from '@/shared/lib/geo';
 import type {Size} from '@/shared/lib/mapProjection';
 import {clampZoom, MAX_ZOOM} from '@/shared/lib/mapZoom';
 import {useRouteState, useViewState} from '@/store/storeHooks';
-import type {CameraController} from './createCameraController';
+import type {ViewportController} from './createViewportController';
 import {createMarkerIndex} from './createMarkerIndex';
 
 export function useMarkers(
-  controller: CameraController,
+  controller: ViewportController,
   size: Size,
   selectCustomer: (customerId: string) => void,
 ) {

@@ -1,10 +1,7 @@
-import {useRef} from 'react';
 import {getLastComplaint} from '@/entities/complaint/complaint';
-import type {LogEntry} from '@/entities/day-log/dayLog';
 import type {PendingStop} from '@/entities/day-log/nextStop';
 import {useRecords, useSetting, useStores} from '@/store/storeHooks';
-
-const REPEAT_TAP_INTERVAL_MS = 500;
+import {useTapGuard} from './tapGuard';
 
 export function useNextStopCard(stop: PendingStop) {
   const {recordActions, stopActions} = useStores();
@@ -12,22 +9,14 @@ export function useNextStopCard(stop: PendingStop) {
   const lastComplaint = useRecords(({complaints}) =>
     getLastComplaint(complaints, stop.customerId),
   );
-  const lastTapTimeRef = useRef(0);
-
-  /** The card advances on the first tap, so a second would hit the next stop. */
-  function runUnlessRepeated(action: (entry: LogEntry) => void) {
-    const now = Date.now();
-    if (Math.abs(now - lastTapTimeRef.current) >= REPEAT_TAP_INTERVAL_MS) {
-      lastTapTimeRef.current = now;
-      action(stop.entry);
-    }
-  }
+  const runUnlessRepeated = useTapGuard();
 
   return {
     isNearestMode,
     lastComplaint,
-    deliverStop: () => runUnlessRepeated(stopActions.deliverStop),
-    skipStop: () => runUnlessRepeated(stopActions.skipStop),
+    deliverStop: () =>
+      runUnlessRepeated(() => stopActions.deliverStop(stop.entry)),
+    skipStop: () => runUnlessRepeated(() => stopActions.skipStop(stop.entry)),
     toggleMode: () =>
       recordActions.updateSettings({
         nextStopMode: isNearestMode ? 'routeOrder' : 'nearest',

@@ -9,7 +9,7 @@ import {
 } from '@/shared/ui/MapControls';
 import {useSetting, useStores} from '@/store/storeHooks';
 import {getVisibleHeight, type MapLayout} from '../model/cameraGeometry';
-import type {CameraController} from '../model/createCameraController';
+import type {ViewportController} from '../model/createViewportController';
 
 const GAP = 8;
 
@@ -18,7 +18,7 @@ function getColumnHeight(buttonCount: number): number {
 }
 
 interface MapButtonsProps {
-  controller: CameraController;
+  controller: ViewportController;
   layout: MapLayout;
 }
 

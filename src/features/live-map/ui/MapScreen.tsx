@@ -6,6 +6,7 @@ import type {TabParamList} from '@/shared/navigation';
 import {MAP_CONTROL_SIZE} from '@/shared/ui/MapControls';
 import {useCustomer, useLocationState, useSetting} from '@/store/storeHooks';
 import {NoticeSnackbar} from '@/store/ui/NoticeSnackbar';
+import {TapGuardContext} from '../model/tapGuard';
 import {useLiveMap} from '../model/useLiveMap';
 import {useMapLayout} from '../model/useMapLayout';
 import {DaySelector} from './DaySelector';
@@ -28,6 +29,7 @@ export function MapScreen({route}: BottomTabScreenProps<TabParamList, 'Map'>) {
   } = useMapLayout();
   const {
     controller,
+    tapGuard,
     isFocused,
     selectedCustomerId,
     selectCustomer,
@@ -76,15 +78,17 @@ export function MapScreen({route}: BottomTabScreenProps<TabParamList, 'Map'>) {
         <MapButtons controller={controller} layout={layout} />
         <NoticeSnackbar style={styles.snackbar} />
       </View>
-      <View onLayout={onCardLayout} style={styles.cardArea}>
-        <RouteCard
-          onShowCustomer={showCoordinate}
-          onSelectCustomer={selectCustomer}
-        />
-      </View>
-      {selectedCustomer && isFocused && (
-        <MarkerSheet customer={selectedCustomer} onSelect={selectCustomer} />
-      )}
+      <TapGuardContext value={tapGuard}>
+        <View onLayout={onCardLayout} style={styles.cardArea}>
+          <RouteCard
+            onShowCustomer={showCoordinate}
+            onSelectCustomer={selectCustomer}
+          />
+        </View>
+        {selectedCustomer && isFocused && (
+          <MarkerSheet customer={selectedCustomer} onSelect={selectCustomer} />
+        )}
+      </TapGuardContext>
     </View>
   );
 }

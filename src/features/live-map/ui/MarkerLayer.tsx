@@ -1,12 +1,12 @@
 import {memo} from 'react';
 import type {Size} from '@/shared/lib/mapProjection';
-import type {CameraController} from '../model/createCameraController';
+import type {ViewportController} from '../model/createViewportController';
 import {useMarkers} from '../model/useMarkers';
 import {ClusterMarker} from './ClusterMarker';
 import {StopMarker} from './StopMarker';
 
 interface MarkerLayerProps {
-  controller: CameraController;
+  controller: ViewportController;
   size: Size;
   onSelectCustomer: (customerId: string) => void;
 }

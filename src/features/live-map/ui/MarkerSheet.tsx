@@ -13,10 +13,17 @@ import {Sheet} from '@/shared/ui/Sheet';
 import {useStores} from '@/store/storeHooks';
 import {CustomerVacationSwitch} from '@/store/ui/CustomerVacationSwitch';
 import {formatStopStatus} from '../model/stopStatus';
+import {useTapGuard} from '../model/tapGuard';
 import {useMarkerSheet} from '../model/useMarkerSheet';
 import {ComplaintNote} from './ComplaintNote';
 import {NeighborList} from './NeighborList';
 import {StopBadge} from './StopBadge';
+
+const ACTION_LABELS = {
+  pending: 'Delivered',
+  delivered: 'Undo',
+  skipped: 'Restore',
+};
 
 interface MarkerSheetProps {
   customer: Customer;
@@ -26,10 +33,21 @@ interface MarkerSheetProps {
 
 export function MarkerSheet({customer, onSelect}: MarkerSheetProps) {
   const navigation = useNavigation();
+  const {stopActions} = useStores();
+  const runUnlessRepeated = useTapGuard();
   const {stop, lastComplaint, neighbors} = useMarkerSheet(customer);
   const entry = stop?.entry;
   const subtitle = joinDetails(customer.name, formatStopStatus(stop));
   const closeSheet = () => onSelect(null);
+
+  function toggleStatus(logEntry: LogEntry) {
+    if (logEntry.status === 'pending') {
+      stopActions.deliverStop(logEntry);
+    } else {
+      stopActions.restoreStop(logEntry);
+    }
+    closeSheet();
+  }
 
   const detailsButton = (
     <Button
@@ -74,7 +92,13 @@ export function MarkerSheet({customer, onSelect}: MarkerSheetProps) {
         <ButtonRow
           isRightWide
           left={detailsButton}
-          right={<StatusButton entry={entry} onPressed={closeSheet} />}
+          right={
+            <Button
+              label={ACTION_LABELS[entry.status]}
+              icon={entry.status === 'pending' ? Check : undefined}
+              onPress={() => runUnlessRepeated(() => toggleStatus(entry))}
+            />
+          }
         />
       ) : (
         detailsButton
@@ -83,27 +107,6 @@ export function MarkerSheet({customer, onSelect}: MarkerSheetProps) {
         <NeighborList neighbors={neighbors} onSelect={onSelect} />
       )}
     </Sheet>
-  );
-}
-
-interface StatusButtonProps {
-  entry: LogEntry;
-  onPressed: () => void;
-}
-
-function StatusButton({entry, onPressed}: StatusButtonProps) {
-  const {stopActions} = useStores();
-  const isPending = entry.status === 'pending';
-  const labels = {pending: 'Delivered', delivered: 'Undo', skipped: 'Restore'};
-  return (
-    <Button
-      label={labels[entry.status]}
-      icon={isPending ? Check : undefined}
-      onPress={() => {
-        (isPending ? stopActions.deliverStop : stopActions.restoreStop)(entry);
-        onPressed();
-      }}
-    />
   );
 }
 

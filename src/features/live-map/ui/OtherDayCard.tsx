@@ -10,19 +10,26 @@ import {Tag, TagRow} from '@/shared/ui/Tag';
 import {useRouteState} from '@/store/storeHooks';
 import {useDaySelection} from '@/store/useDaySelection';
 import {countPapers} from '../model/paperCounts';
+import {useTapGuard} from '../model/tapGuard';
 import {MapCard} from './MapCard';
 
 export function OtherDayCard() {
   const date = useRouteState(state => state.date);
   const customers = useRouteState(state => state.scheduledCustomers);
   const {selectToday} = useDaySelection();
+  const runUnlessRepeated = useTapGuard();
   const papers = countPapers(customers);
   const copyCount = papers.reduce((total, {copies}) => total + copies, 0);
 
   return (
     <MapCard
       label="Selected day"
-      actions={<Button label="Back to today" onPress={selectToday} />}>
+      actions={
+        <Button
+          label="Back to today"
+          onPress={() => runUnlessRepeated(selectToday)}
+        />
+      }>
       <View>
         <AppText variant="headline">
           {formatDate(date, 'weekdayDayMonth')}

@@ -12,6 +12,7 @@ import {Button} from '@/shared/ui/Button';
 import {PorchIllustration} from '@/shared/ui/PorchIllustration';
 import {useStores} from '@/store/storeHooks';
 import {useDaySelection} from '@/store/useDaySelection';
+import {useTapGuard} from '../model/tapGuard';
 import {MapCard} from './MapCard';
 
 interface StatusCardProps {
@@ -21,10 +22,17 @@ interface StatusCardProps {
 }
 
 function StatusCard({title, message, action}: StatusCardProps) {
+  const runUnlessRepeated = useTapGuard();
   return (
     <MapCard
       label="Route status"
-      actions={<Button variant="secondary" {...action} />}>
+      actions={
+        <Button
+          variant="secondary"
+          label={action.label}
+          onPress={() => runUnlessRepeated(action.onPress)}
+        />
+      }>
       <View style={styles.row}>
         <PorchIllustration size={72} />
         <View style={styles.texts}>

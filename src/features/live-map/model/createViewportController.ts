@@ -20,22 +20,24 @@ import {
 
 /** Just under the interval between fixes, so that the map becomes idle. */
 const FOLLOW_DURATION_MS = 900;
-/** A command that starts during a zoom animation would freeze that zoom. */
-const ZOOM_SETTLE_MS = ZOOM_DURATION_MS + 200;
+/** A larger difference from the commanded zoom is the result of a gesture. */
+const ZOOM_TOLERANCE = 0.25;
 
-export type CameraController = ReturnType<typeof createCameraController>;
+export type ViewportController = ReturnType<typeof createViewportController>;
 
 /** Decides where the main map looks. It runs outside React's render cycle. */
-export function createCameraController(
+export function createViewportController(
   {recordsStore, locationStore, viewStore, recordActions}: Stores,
   initialLayout: MapLayout,
 ) {
   let map: MapViewHandle | null = null;
   let layout = initialLayout;
-  let zoomSettlesAt = 0;
-  /** True until the first fix, gesture or camera button. */
+  /** True from `animateTo` until the map is idle. */
+  let isZooming = false;
+  /** True until the first fix, drag, long-press or camera button. */
   let isShowingOverview = !locationStore.getState().lastFix;
   const initialCamera = getDriverCamera(STREET_ZOOM) ?? getRouteCamera();
+  let overviewZoom = initialCamera.zoom;
 
   function getSettings() {
     return recordsStore.getState().records.settings;
@@ -76,29 +78,33 @@ export function createCameraController(
     );
   }
 
-  function jumpTo(camera: MapCamera) {
+  // A command can make the map report the movement that it interrupts, so each
+  // target is stored after its command.
+  function moveTo(camera: MapCamera, durationMs: number) {
+    map?.moveCamera(camera, durationMs);
     viewStore.setState({camera});
-    map?.moveCamera(camera, 0);
   }
 
   function animateTo(camera: MapCamera) {
+    moveTo(camera, ZOOM_DURATION_MS);
     isShowingOverview = false;
-    zoomSettlesAt = Date.now() + ZOOM_SETTLE_MS;
-    viewStore.setState({camera});
-    map?.moveCamera(camera, ZOOM_DURATION_MS);
+    isZooming = true;
   }
 
-  function isZoomSettling(): boolean {
-    const remainingMs = zoomSettlesAt - Date.now();
-    // The upper bound covers a system clock that has been set back.
-    return remainingMs > 0 && remainingMs <= ZOOM_SETTLE_MS;
+  function showOverview(durationMs: number) {
+    const camera = getRouteCamera();
+    moveTo(camera, durationMs);
+    isShowingOverview = true;
+    overviewZoom = camera.zoom;
   }
 
   function followDriver() {
     const camera = getFollowCamera(getCamera().zoom);
-    if (camera && !isZoomSettling()) {
-      viewStore.setState({camera});
+    if (camera && isZooming) {
+      animateTo(camera);
+    } else if (camera) {
       map?.panCamera(camera, FOLLOW_DURATION_MS);
+      viewStore.setState({camera});
     }
   }
 
@@ -106,7 +112,7 @@ export function createCameraController(
     const firstCamera = isShowingOverview && getDriverCamera(STREET_ZOOM);
     if (firstCamera) {
       isShowingOverview = false;
-      jumpTo(firstCamera);
+      moveTo(firstCamera, 0);
     } else {
       followDriver();
     }
@@ -141,25 +147,28 @@ export function createCameraController(
 
   function setLayout(nextLayout: MapLayout) {
     layout = nextLayout;
-    if (isShowingOverview) {
-      jumpTo(getRouteCamera());
-    } else {
+    if (!isShowingOverview) {
       followDriver();
+    } else if (Math.abs(getCamera().zoom - overviewZoom) < ZOOM_TOLERANCE) {
+      showOverview(0);
     }
   }
 
   function handleCameraIdle(camera: MapCamera) {
-    // While a zoom settles, the store already holds its target.
-    if (!isZoomSettling()) {
-      viewStore.setState({camera});
-    }
+    isZooming = false;
+    viewStore.setState({camera});
   }
 
   function recenter() {
     recordActions.updateSettings({followOn: true});
     const camera = getCamera();
     const zoom = canPickHouse(camera, layout.width) ? camera.zoom : STREET_ZOOM;
-    animateTo(getDriverCamera(zoom) ?? getRouteCamera());
+    const driverCamera = getDriverCamera(zoom);
+    if (driverCamera) {
+      animateTo(driverCamera);
+    } else {
+      showOverview(ZOOM_DURATION_MS);
+    }
   }
 
   function zoomBy(zoomDelta: number) {
@@ -174,13 +183,14 @@ export function createCameraController(
     );
   }
 
-  /** Returns true, after zooming in there, when no house could be picked. */
-  function zoomInIfTooWide(coordinate: Coordinate): boolean {
-    const isTooWide = !canPickHouse(getCamera(), layout.width);
-    if (isTooWide) {
+  /** Returns false, after zooming in there, when the view is too wide. */
+  function pickHouse(coordinate: Coordinate): boolean {
+    isShowingOverview = false;
+    const isCloseEnough = canPickHouse(getCamera(), layout.width);
+    if (!isCloseEnough) {
       showCoordinate(coordinate, HOUSE_ZOOM);
     }
-    return isTooWide;
+    return isCloseEnough;
   }
 
   return {
@@ -195,6 +205,6 @@ export function createCameraController(
     recenter,
     zoomBy,
     toggleHeadingUp,
-    zoomInIfTooWide,
+    pickHouse,
   };
 }
