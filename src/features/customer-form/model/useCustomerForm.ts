@@ -68,11 +68,13 @@ export function useCustomerForm(params: StackParamList['CustomerForm']) {
 
   function saveCustomer({allowsDuplicate}: {allowsDuplicate: boolean}) {
     setDuplicate(null);
-    submitForm(async values => {
+    submitForm(async () => {
       const pin = customerPin.pin ?? (await customerPin.findAddress());
-      if (!pin) {
+      // The fields stay editable during the search, so they are read after it.
+      if (!pin || !(await form.trigger(undefined, {shouldFocus: true}))) {
         return false;
       }
+      const values = customerSchema.cast(form.getValues());
       const isPinNew = !customer || customerPin.hasPinMoved;
       const neighbor = otherCustomers.find(other => isSameLocation(other, pin));
       if (neighbor && isPinNew && !allowsDuplicate) {

@@ -41,8 +41,7 @@ export function AddressField({
   );
   const completions =
     lookupStatus === 'found' ? [] : getStreetCompletions(streets, address);
-  const canFindAddress =
-    !pin && address.trim() !== '' && searchStatus !== 'searching';
+  const canFindAddress = customerPin.isSearchable(address);
   const hint =
     searchStatus === 'searching'
       ? LOOKUP_HINTS.pending
@@ -73,7 +72,7 @@ export function AddressField({
         setIsCursorAtStart(false);
         markAddressTyped();
       }}
-      onSubmitEditing={() => canFindAddress && void findAddress()}
+      onSubmitEditing={() => !pin && canFindAddress && void findAddress()}
       footer={
         <>
           {hint && (

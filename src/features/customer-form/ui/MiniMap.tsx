@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Move from 'lucide-react-native/icons/move';
-import {useRef} from 'react';
+import {useCallback, useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import type {MapViewHandle} from '@/services/map';
 import {useServices} from '@/services/services';
@@ -14,10 +14,8 @@ import {AppText} from '@/shared/ui/AppText';
 import {Chip} from '@/shared/ui/Chip';
 import {TextButton} from '@/shared/ui/TextButton';
 import type {CustomerFormControl} from '../model/customerSchema';
-import type {CustomerPin} from '../model/useCustomerPin';
+import {PIN_TOLERANCE_METERS, type CustomerPin} from '../model/useCustomerPin';
 import {CenterPin} from './CenterPin';
-
-const CENTER_TOLERANCE_METERS = 0.5;
 
 interface MiniMapProps {
   control: CustomerFormControl;
@@ -26,8 +24,7 @@ interface MiniMapProps {
 
 export function MiniMap({control, customerPin}: MiniMapProps) {
   const styles = useStyles();
-  const {pin, movePin, setIsPlacingPin} = customerPin;
-  const expandMap = () => setIsPlacingPin(true);
+  const {pin, movePin, openPlacement} = customerPin;
 
   if (useIsKeyboardVisible()) {
     return null;
@@ -41,7 +38,7 @@ export function MiniMap({control, customerPin}: MiniMapProps) {
           style={styles.noPinText}>
           Type the address, or place the pin yourself.
         </AppText>
-        <TextButton label="Place pin" icon={MapPin} onPress={expandMap} />
+        <TextButton label="Place pin" icon={MapPin} onPress={openPlacement} />
       </View>
     );
   }
@@ -50,7 +47,7 @@ export function MiniMap({control, customerPin}: MiniMapProps) {
       <PinnedMap pin={pin} onMove={movePin} />
       <CenterPin control={control} />
       <View style={styles.expandButton}>
-        <Chip label="Adjust pin" icon={Move} isRaised onPress={expandMap} />
+        <Chip label="Adjust pin" icon={Move} isRaised onPress={openPlacement} />
       </View>
     </View>
   );
@@ -67,15 +64,27 @@ function PinnedMap({pin, onMove}: PinnedMapProps) {
   const isFocused = useIsFocused();
   const mapRef = useRef<MapViewHandle>(null);
   const hasDraggedRef = useRef(false);
+  const initialCamera = {center: pin, zoom: HOUSE_ZOOM, heading: 0};
+  const cameraRef = useRef<MapCamera>(initialCamera);
+
+  const centerOnPin = useCallback(() => {
+    if (
+      getDistanceMeters(cameraRef.current.center, pin) > PIN_TOLERANCE_METERS
+    ) {
+      cameraRef.current = {...cameraRef.current, center: pin};
+      mapRef.current?.moveCamera(cameraRef.current, 0);
+    }
+  }, [pin]);
+
+  useEffect(centerOnPin, [centerOnPin]);
 
   function handleCameraIdle(camera: MapCamera) {
+    cameraRef.current = camera;
     if (hasDraggedRef.current) {
       hasDraggedRef.current = false;
       onMove(camera.center);
-    } else if (
-      getDistanceMeters(camera.center, pin) > CENTER_TOLERANCE_METERS
-    ) {
-      mapRef.current?.moveCamera({...camera, center: pin}, 0);
+    } else {
+      centerOnPin();
     }
   }
 
@@ -83,7 +92,7 @@ function PinnedMap({pin, onMove}: PinnedMapProps) {
     <MapView
       ref={mapRef}
       label="Pin map"
-      initialCamera={{center: pin, zoom: HOUSE_ZOOM, heading: 0}}
+      initialCamera={initialCamera}
       isFocused={isFocused}
       onCameraIdle={handleCameraIdle}
       onDrag={() => {

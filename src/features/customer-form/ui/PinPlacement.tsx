@@ -24,11 +24,10 @@ interface PinPlacementProps {
 /** The full-screen form of the mini-map. */
 export function PinPlacement({control, customerPin}: PinPlacementProps) {
   const {MapView} = useServices();
-  const {pin, searchStatus, movePin, setIsPlacingPin} = customerPin;
+  const {pin, searchStatus, movePin, closePlacement} = customerPin;
   const {mapRef, camera, setCamera, zoomBy, isCloseEnough} =
     usePinPlacement(pin);
   const address = useWatch({control, name: 'address'});
-  const closePlacement = () => setIsPlacingPin(false);
 
   useBackButton(closePlacement);
   useEffect(() => Keyboard.dismiss(), []);
