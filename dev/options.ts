@@ -4,7 +4,7 @@ import {create} from 'zustand';
 export const OPTION_VALUES = {
   scenario: ['sample', 'empty', 'large', 'longText'],
   location: ['granted', 'denied', 'unavailable', 'searching'],
-  network: ['online', 'offline'],
+  network: ['online', 'offline', 'slow'],
   drive: ['playing', 'paused'],
   storage: [
     'ok',
@@ -12,8 +12,10 @@ export const OPTION_VALUES = {
     'failWrites',
     'failReads',
     'failLogReads',
+    'failTodayRead',
     'newerFormat',
   ],
+  fontScale: ['1', '1.6'],
 } as const;
 
 export type OptionName = keyof typeof OPTION_VALUES;
@@ -35,6 +37,7 @@ function readOptions(): Options {
     network: readOption('network'),
     drive: readOption('drive'),
     storage: readOption('storage'),
+    fontScale: readOption('fontScale'),
   };
 }
 
@@ -50,9 +53,11 @@ function setUrlParameter(name: string, value: string | null) {
 
 export const useOptions = create(readOptions);
 
+addEventListener('popstate', () => useOptions.setState(readOptions()));
+
 export function setOption(name: OptionName, value: string) {
   setUrlParameter(name, value);
-  if (name === 'scenario') {
+  if (name === 'scenario' || name === 'fontScale') {
     location.reload();
   } else {
     useOptions.setState(readOptions());

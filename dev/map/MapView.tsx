@@ -11,6 +11,7 @@ import {
 } from 'react';
 import MapLibreMap, {type MapRef} from 'react-map-gl/maplibre';
 import type {MapViewProps} from '@/services/map';
+import {getDistanceMeters, type Coordinate} from '@/shared/lib/geo';
 import type {MapCamera} from '@/shared/lib/mapProjection';
 import {useIsDarkTheme} from '@/shared/theme/theme';
 import {createMapStyle} from './mapStyle';
@@ -27,10 +28,19 @@ function toCameraOptions({center, zoom, heading}: MapCamera) {
   return {center, zoom: zoom - ZOOM_OFFSET, bearing: heading};
 }
 
+/** Lets the map stop rendering while the vehicle is stationary. */
+function isMapAt(map: MapRef, center: Coordinate, heading: number): boolean {
+  return (
+    getDistanceMeters(map.getCenter(), center) < 0.01 &&
+    Math.abs(((map.getBearing() + 360) % 360) - heading) < 0.01
+  );
+}
+
 export function MapView({
   ref,
   label,
   initialCamera,
+  isFocused,
   showsTraffic = false,
   showsUserLocation = false,
   onCameraIdle,
@@ -41,9 +51,15 @@ export function MapView({
   const [map, setMap] = useState<MapRef | null>(null);
   /** The latest command that arrived before `map` existed. */
   const pendingCameraRef = useRef<MapCamera | null>(null);
+  const [isRendering, setIsRendering] = useState(true);
   const isPointerDownRef = useRef(false);
   const {startPress, trackMovement, cancelPress} = useLongPress();
-  const isDark = useIsDarkTheme();
+  const isDarkTheme = useIsDarkTheme();
+  // Restyling is slow without a GPU, so a hidden map defers a theme change.
+  const [isDark, setIsDark] = useState(isDarkTheme);
+  if (isFocused && isDark !== isDarkTheme) {
+    setIsDark(isDarkTheme);
+  }
   const mapStyle = useMemo(
     () => createMapStyle(isDark, showsTraffic),
     [isDark, showsTraffic],
@@ -69,7 +85,8 @@ export function MapView({
         pendingCameraRef.current = {center, zoom, heading};
       } else if (
         !isPointerDownRef.current &&
-        !map.getMap().scrollZoom.isActive()
+        !map.getMap().scrollZoom.isActive() &&
+        !isMapAt(map, center, heading)
       ) {
         // Skipped during a gesture, because easeTo aborts gestures.
         map.easeTo({center, bearing: heading, duration, easing: time => time});
@@ -95,6 +112,7 @@ export function MapView({
   return (
     <div
       className="map"
+      data-rendering={isRendering}
       onPointerDown={handlePointerDown}
       onPointerMove={trackMovement}
       onPointerUp={handlePointerEnd}
@@ -115,7 +133,10 @@ export function MapView({
         dragRotate={false}
         touchPitch={false}
         bearingSnap={0}
-        onDragStart={() => onDrag()}
+        fadeDuration={0}
+        onRender={() => setIsRendering(true)}
+        onIdle={() => setIsRendering(false)}
+        onDragStart={() => onDrag?.()}
         onMoveEnd={({target, viewState}) => {
           const {lat, lng} = target.getCenter().wrap();
           onCameraIdle({

@@ -79,6 +79,7 @@ export function createMapStyle(
 
   return {
     version: 8,
+    transition: {duration: 0},
     sources: {neighborhood: {type: 'geojson', data: MAP_FEATURES}},
     layers: [
       {

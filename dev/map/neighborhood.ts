@@ -32,8 +32,8 @@ export const STREET_NAMES = (
   .split(' ')
   .map(name => `${name} Street`);
 
-export const AVENUE_SPACING_METERS = 96;
-export const BLOCK_LENGTH_METERS = 160;
+const AVENUE_SPACING_METERS = 96;
+const BLOCK_LENGTH_METERS = 160;
 const HOUSE_SETBACK_METERS = 23;
 const LOT_OFFSETS_METERS = [25, 47, 69, 91, 113, 135];
 

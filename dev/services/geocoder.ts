@@ -6,11 +6,13 @@ import {useOptions} from '../options';
 import {delay} from './delay';
 
 const LATENCY_MS = 300;
+const SLOW_LATENCY_MS = 10_000;
 const MAX_HOUSE_DISTANCE_METERS = 100;
 
 async function simulateRequest() {
-  await delay(LATENCY_MS);
-  if (useOptions.getState().network === 'offline') {
+  const {network} = useOptions.getState();
+  await delay(network === 'slow' ? SLOW_LATENCY_MS : LATENCY_MS);
+  if (network === 'offline') {
     throw new Error('The lookup failed because network is "offline".');
   }
 }

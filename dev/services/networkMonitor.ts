@@ -3,10 +3,10 @@ import {useOptions} from '../options';
 
 export const networkMonitor: NetworkMonitor = {
   subscribe(listener) {
-    listener(useOptions.getState().network === 'online');
+    listener(useOptions.getState().network !== 'offline');
     return useOptions.subscribe(({network}, previous) => {
       if (network !== previous.network) {
-        listener(network === 'online');
+        listener(network !== 'offline');
       }
     });
   },

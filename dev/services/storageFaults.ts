@@ -26,7 +26,7 @@ export function addStorageFaults(repository: Repository): Repository {
     async loadDayLog(date) {
       await (date < getCurrentDate()
         ? simulateAccess('failReads', 'failLogReads')
-        : simulateAccess('failReads'));
+        : simulateAccess('failReads', 'failTodayRead'));
       return repository.loadDayLog(date);
     },
     async loadSummaries() {
