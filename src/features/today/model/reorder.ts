@@ -25,3 +25,19 @@ export function getDropPosition(
   const successor = otherStops.find(stop => stop.customer);
   return successor ? {side: 'before', customerId: successor.customerId} : null;
 }
+
+/**
+ * Returns the index of the nearest stop with a customer in the direction of
+ * `step`. The result is out of range when there is none.
+ */
+export function getAdjacentIndex(
+  stops: readonly Stop[],
+  index: number,
+  step: -1 | 1,
+): number {
+  let adjacentIndex = index + step;
+  while (stops[adjacentIndex]?.customer === null) {
+    adjacentIndex += step;
+  }
+  return adjacentIndex;
+}

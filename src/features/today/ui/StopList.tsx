@@ -1,24 +1,42 @@
 import {useCallback} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import type {Stop} from '@/entities/day-log/stop';
-import {useStopList} from '../model/useStopList';
+import {TYPOGRAPHY} from '@/shared/theme/typography';
+import {useNextStopScroll} from '../model/useNextStopScroll';
+import {useDragWindowSize, useTouchTracking} from '../model/useStopDrag';
+import {useStopRowActions} from '../model/useStopRowActions';
 import {StopRow} from './StopRow';
 
 const TOP_PADDING = 8;
+const ROW_TEXT_HEIGHT =
+  TYPOGRAPHY.rowTitle.lineHeight + TYPOGRAPHY.secondary.lineHeight;
+/** The padding of a row and the gap to the next. */
+const ROW_SPACING = 36;
 
 function getStopKey(stop: Stop): string {
   return stop.customerId;
 }
 
 export function StopList({stops}: {stops: Stop[]}) {
-  const {listRef, rowHeight, initialIndex, rowActions} = useStopList();
+  const {fontScale} = useWindowDimensions();
+  // A known row height lets the list scroll to any stop without measuring rows.
+  const rowHeight = Math.ceil(ROW_TEXT_HEIGHT * fontScale) + ROW_SPACING;
+  const rowActions = useStopRowActions();
+  const {listRef, onContentSizeChange} = useNextStopScroll(rowHeight);
+  const {panGesture, canStartDrag} = useTouchTracking();
+  const {dragWindowProps, resetWindowSize} = useDragWindowSize(rowHeight);
 
   const renderStop = useCallback(
     ({item}: {item: Stop}) => (
-      <StopRow stop={item} height={rowHeight} actions={rowActions} />
+      <StopRow
+        stop={item}
+        height={rowHeight}
+        actions={rowActions}
+        canStartDrag={canStartDrag}
+      />
     ),
-    [rowActions, rowHeight],
+    [canStartDrag, rowActions, rowHeight],
   );
 
   return (
@@ -32,9 +50,15 @@ export function StopList({stops}: {stops: Stop[]}) {
         length: rowHeight,
         offset: TOP_PADDING + index * rowHeight,
       })}
-      initialScrollIndex={initialIndex}
-      windowSize={5}
-      onReorder={({from, to}) => rowActions.moveStop(from, to)}
+      onContentSizeChange={onContentSizeChange}
+      // @ts-expect-error The list calls gesture-handler 2's builder methods,
+      // but in version 3 the type name that it imports describes the hook API.
+      panGesture={panGesture}
+      {...dragWindowProps}
+      onReorder={({from, to}) => {
+        rowActions.moveStop(from, to);
+        resetWindowSize();
+      }}
       contentContainerStyle={styles.content}
     />
   );

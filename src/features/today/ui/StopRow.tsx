@@ -16,7 +16,7 @@ import {IconButton} from '@/shared/ui/IconButton';
 import {TextButton} from '@/shared/ui/TextButton';
 import {Touchable} from '@/shared/ui/Touchable';
 import {useRouteState} from '@/store/storeHooks';
-import type {StopRowActions} from '../model/useStopList';
+import type {StopRowActions} from '../model/useStopRowActions';
 import {StopCheckbox} from './StopCheckbox';
 
 const MOVE_ACTIONS = [
@@ -28,12 +28,14 @@ interface StopRowProps {
   stop: Stop;
   height: number;
   actions: StopRowActions;
+  canStartDrag: () => boolean;
 }
 
 export const StopRow = memo(function StopRow({
   stop,
   height,
   actions,
+  canStartDrag,
 }: StopRowProps) {
   const styles = useStyles();
   const startDrag = useReorderableDrag();
@@ -63,7 +65,11 @@ export const StopRow = memo(function StopRow({
           tabIndex={-1}
           disabled={!customer}
           hitSlop={{left: 12}}
-          onPressIn={startDrag}
+          onPressIn={() => {
+            if (canStartDrag()) {
+              startDrag();
+            }
+          }}
           style={styles.dragHandle}>
           {customer && (
             <Icon icon={GripVertical} color="textSecondary" size={18} />
@@ -77,7 +83,7 @@ export const StopRow = memo(function StopRow({
           accessibilityActions={customer ? MOVE_ACTIONS : undefined}
           onAccessibilityAction={({nativeEvent}) => {
             const step = nativeEvent.actionName === 'moveUp' ? -1 : 1;
-            actions.moveStop(number - 1, number - 1 + step);
+            actions.moveStopBy(number - 1, step);
           }}
           onPress={
             customer ? () => actions.openCustomer(customerId) : undefined

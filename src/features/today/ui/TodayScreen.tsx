@@ -23,7 +23,10 @@ import {useDaySelection} from '@/store/useDaySelection';
 import {StopList} from './StopList';
 
 export function TodayScreen() {
-  const {date, isToday, stops, counts} = useRouteState(state => state);
+  const date = useRouteState(state => state.date);
+  const isToday = useRouteState(state => state.isToday);
+  const stops = useRouteState(state => state.stops);
+  const counts = useRouteState(state => state.counts);
   const {recordsStore} = useStores();
   const {selectToday} = useDaySelection();
 
