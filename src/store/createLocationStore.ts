@@ -8,8 +8,8 @@ import {getDistanceMeters, type Coordinate} from '@/shared/lib/geo';
 
 const MAX_FIX_AGE_MS = 30_000;
 const MAX_ACCURACY_METERS = 100;
-const MIN_HEADING_SPEED = 1.5;
-const MIN_MOVING_SPEED = 0.5;
+/** In m/s. A stationary phone reports lower speeds and arbitrary headings. */
+const MIN_MOVING_SPEED = 1.5;
 const JITTER_RADIUS_METERS = 20;
 
 export interface LocationState {
@@ -47,11 +47,11 @@ function reduceFix(state: LocationState, fix: LocationFix): LocationState {
       stablePosition: isBriefLoss ? state.stablePosition : null,
     };
   }
-  const speed = fix.speedMetersPerSecond;
-  const heading = speed >= MIN_HEADING_SPEED ? fix.headingDegrees : null;
+  const isMoving = fix.speedMetersPerSecond >= MIN_MOVING_SPEED;
+  const heading = isMoving ? fix.headingDegrees : null;
   const isStationary =
     state.stablePosition !== null &&
-    speed < MIN_MOVING_SPEED &&
+    !isMoving &&
     getDistanceMeters(state.stablePosition, fix) < JITTER_RADIUS_METERS;
   return {
     status: 'tracking',

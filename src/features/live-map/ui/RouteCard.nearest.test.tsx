@@ -67,6 +67,28 @@ describe('nearest mode', () => {
     expect(getNextAddress()).toBe('2 Maple Avenue');
   });
 
+  test('ignores speed jitter while stopped', async () => {
+    const app = await renderNearestMode(48);
+
+    await app.locationSource.emitFix({
+      ...buildCoordinate({north: 58}),
+      speedMetersPerSecond: 1.4,
+    });
+
+    expect(getNextAddress()).toBe('2 Maple Avenue');
+  });
+
+  test('follows a slow movement of over 20 m', async () => {
+    const app = await renderNearestMode(40);
+
+    await app.locationSource.emitFix({
+      ...buildCoordinate({north: 61}),
+      speedMetersPerSecond: 1,
+    });
+
+    expect(getNextAddress()).toBe('3 Maple Avenue');
+  });
+
   test('keeps its stop when a different stop is ticked', async () => {
     const app = await renderNearestMode(40);
     await driveTo(app, 53);
