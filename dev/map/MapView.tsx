@@ -85,7 +85,7 @@ export function MapView({
         pendingCameraRef.current = {center, zoom, heading};
       } else if (
         !isPointerDownRef.current &&
-        !map.getMap().scrollZoom.isActive() &&
+        !map.isZooming() &&
         !isMapAt(map, center, heading)
       ) {
         // Skipped during a gesture, because easeTo aborts gestures.
@@ -96,11 +96,19 @@ export function MapView({
 
   function handlePointerDown(event: PointerEvent) {
     isPointerDownRef.current = true;
+    if (event.target instanceof HTMLCanvasElement) {
+      // Without capture, a drag that is released over the card never ends.
+      event.target.setPointerCapture(event.pointerId);
+    }
     if (map && onLongPress) {
       // Resolved now, because the camera may still move during the press.
       const {offsetX, offsetY} = event.nativeEvent;
       const {lat, lng} = map.unproject([offsetX, offsetY]).wrap();
-      startPress(event, () => onLongPress({lat, lng}));
+      startPress(event, () => {
+        // Ends the held gesture, which would abort the next camera animation.
+        map.stop();
+        onLongPress({lat, lng});
+      });
     }
   }
 

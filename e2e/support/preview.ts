@@ -26,11 +26,15 @@ export async function setPreviewOptions(page, options) {
 /** Waits until fonts have loaded, maps are drawn and the DOM stops changing. */
 export async function waitForIdle(page) {
   await page.evaluate(async requiredFrameCount => {
+    const deadline = performance.now() + 60_000;
     let quietFrameCount = 0;
     const observer = new MutationObserver(() => (quietFrameCount = 0));
     const observeOptions = {attributes: true, childList: true, subtree: true};
     observer.observe(document.body, observeOptions);
     while (quietFrameCount < requiredFrameCount) {
+      if (performance.now() > deadline) {
+        throw new Error('The page did not become idle within 60 s.');
+      }
       await new Promise(requestAnimationFrame);
       const isBusy =
         document.fonts.status === 'loading' ||
