@@ -21,6 +21,8 @@ async function zoomOut(page, levelCount) {
     await waitForIdle(page);
   }
   await getByName(page, 'region', 'Route map').blur();
+  // The next fix centers the camera on the driver again.
+  await page.clock.fastForward(1000);
 }
 
 /** The marker may be under the card on a short screen, so no pointer is used. */
