@@ -45,6 +45,8 @@ export function StopList({stops}: {stops: Stop[]}) {
       data={stops}
       keyExtractor={getStopKey}
       renderItem={renderStop}
+      // Without it, FlatList renders every mounted cell when one stop changes.
+      strictMode
       getItemLayout={(_, index) => ({
         index,
         length: rowHeight,
