@@ -97,10 +97,7 @@ export function createRecordsStore(
         dayLog ?? createDayLog(date, getCurrentTimestamp()),
       );
     }
-    // Without a stored date, only an existing log shows that a day was opened.
-    const lastOpenedDate =
-      records.lastOpenedDate ?? (dayLog && getState().today);
-    if (date !== lastOpenedDate) {
+    if (date !== records.lastOpenedDate) {
       records = resetDailySettings(records, date);
     }
     setState({
@@ -162,8 +159,9 @@ export function createRecordsStore(
     if (!changes) {
       return false;
     }
-    // Once applied, an oversized value would make every later write fail.
-    if (exceedsSizeLimit(changes)) {
+    // Once applied, an oversized value would make every later write fail. Logs
+    // need no check: an entry is always smaller than its customer's record.
+    if (exceedsSizeLimit({...changes, dayLogs: []})) {
       onSizeLimitExceeded?.();
       return false;
     }

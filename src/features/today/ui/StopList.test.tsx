@@ -1,7 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FlatList, ScrollView} from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
-import {DEFAULT_SETTINGS} from '@/entities/settings/settings';
 import {buildCoordinate, buildDayLog, buildRoute, TODAY} from '@test/builders';
 import {
   advanceTime,
@@ -12,11 +11,8 @@ import {
 } from '@test/interactions';
 import {renderApp} from '@test/renderApp';
 
-/** The app stores the day filter together with the day's log. */
-const MONDAY_SETTINGS = {...DEFAULT_SETTINGS, lastDayFilter: 1};
-
 async function openToday(options) {
-  const app = await renderApp({settings: MONDAY_SETTINGS, ...options});
+  const app = await renderApp(options);
   await openTab('Today');
   return app;
 }
