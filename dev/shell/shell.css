@@ -86,3 +86,10 @@ body * {
   background: light-dark(#e9edf4, #222e3d);
   cursor: pointer;
 }
+
+/* A covered screen keeps its size, as on a phone. At a height of 0, FlashList
+   would mount every row. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

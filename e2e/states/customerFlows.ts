@@ -67,7 +67,7 @@ export const CUSTOMER_FLOWS = [
       'customer-delete-failed': async page => {
         await setPreviewOptions(page, {storage: 'failWrites'});
         await pressButton(page, 'Delete');
-        await expectText(page, 'Couldn’t save');
+        await expectText(page, 'Couldn’t delete');
       },
       'customer-edit': async page => {
         await setPreviewOptions(page, {storage: 'ok'});

@@ -9,14 +9,14 @@ import {ValueTooLargeError} from '@/services/repository';
 import type {FormStatus} from '@/shared/ui/FormScreen';
 import {CustomerLimitError} from './records/customerReducers';
 
-function getSaveErrorMessage(error: unknown): string {
+function getSaveErrorMessage(error: unknown, verb: string): string {
   if (error instanceof CustomerLimitError) {
     return `A route holds up to ${MAX_CUSTOMER_COUNT} customers. Delete one to add another.`;
   }
   if (error instanceof ValueTooLargeError) {
     return 'Porchlight has no room for more records of this kind. Delete old ones or shorten notes, then try again.';
   }
-  return 'Couldn’t save. Check that your phone has free space, then try again.';
+  return `Couldn’t ${verb}. Check that your phone has free space, then try again.`;
 }
 
 /**
@@ -39,7 +39,7 @@ export function useSaveSession(isDirty: boolean) {
   });
 
   /** `save` resolves to false to keep the screen open without an error. */
-  async function runSave(save: () => Promise<unknown>) {
+  async function runSave(save: () => Promise<unknown>, verb = 'save') {
     if (phaseRef.current !== 'editing') {
       return;
     }
@@ -47,7 +47,7 @@ export function useSaveSession(isDirty: boolean) {
     setIsSaving(true);
     setSaveError(null);
     const result = await save().catch((error: unknown) => {
-      setSaveError(getSaveErrorMessage(error));
+      setSaveError(getSaveErrorMessage(error, verb));
       return false;
     });
     if (result === false) {
@@ -74,5 +74,9 @@ export function useSaveSession(isDirty: boolean) {
     },
   };
 
-  return {status, runSave};
+  function runDelete(deleteRecord: () => Promise<void>) {
+    void runSave(deleteRecord, 'delete');
+  }
+
+  return {status, runSave, runDelete};
 }

@@ -2,10 +2,10 @@ import {getMetersPerDp, type MapCamera} from './mapProjection';
 
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 20;
-/** Shows a block or two: the default while driving. */
-export const STREET_ZOOM = 17.5;
+/** The default while driving: markers 14 m apart do not overlap. */
+export const STREET_ZOOM = 18;
 /** Shows a few houses: the default for placing a pin. */
-export const HOUSE_ZOOM = 18;
+export const HOUSE_ZOOM = 18.5;
 export const ZOOM_DURATION_MS = 300;
 
 export const WORLD_CAMERA: MapCamera = {

@@ -28,6 +28,11 @@ export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** As `joinDetails`, but a line never breaks between a count and its word. */
+export function joinCounts(...parts: (string | false)[]): string {
+  return joinDetails(...parts.map(part => part && part.replace(' ', '\u00A0')));
+}
+
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinDetails(
   ...parts: (string | null | undefined | false)[]

@@ -25,5 +25,5 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
-/** `maxFontSizeMultiplier` for text inside a control of fixed size. */
-export const COMPACT_FONT_SCALE = 1.2;
+/** `maxFontSizeMultiplier` for large type and for text in limited space. */
+export const COMPACT_FONT_SCALE = 1.3;

@@ -1,8 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {StyleSheet, View} from 'react-native';
 import {useThemeColors} from '../theme/theme';
-import {COMPACT_FONT_SCALE} from '../theme/typography';
-import {AppText} from './AppText';
+import {AppText, CompactText} from './AppText';
 import {Icon} from './Icon';
 import {TextButton} from './TextButton';
 import {TONES, type Tone} from './tones';
@@ -18,19 +17,20 @@ export function Banner({icon, message, tone, action}: BannerProps) {
   const colors = useThemeColors();
   const {background, text} = TONES[tone];
   return (
-    <View style={[styles.banner, {backgroundColor: colors[background]}]}>
-      <Icon icon={icon} color={text} size={18} />
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="label"
-        color={text}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.message}>
-        {message}
-      </AppText>
-      {action && <TextButton {...action} color={text} />}
-    </View>
+    <CompactText>
+      <View style={[styles.banner, {backgroundColor: colors[background]}]}>
+        <Icon icon={icon} color={text} size={18} />
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="label"
+          color={text}
+          style={styles.message}>
+          {message}
+        </AppText>
+        {action && <TextButton {...action} color={text} />}
+      </View>
+    </CompactText>
   );
 }
 

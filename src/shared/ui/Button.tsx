@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import type {ColorToken} from '../theme/colors';
 import {useThemeColors} from '../theme/theme';
+import {COMPACT_FONT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
@@ -47,7 +48,11 @@ export function Button({
       style={[styles.button, {backgroundColor: colors[background]}, style]}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[text]} />}
       {icon && <Icon icon={icon} color={text} strokeWidth={2.5} />}
-      <AppText variant="button" color={text} style={styles.label}>
+      <AppText
+        variant="button"
+        color={text}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -56,6 +61,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    flexGrow: 1,
     minHeight: 54,
     borderRadius: 16,
     paddingHorizontal: 12,

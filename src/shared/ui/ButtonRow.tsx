@@ -18,7 +18,7 @@ export function ButtonRow({left, right, isRightWide}: ButtonRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'flex-end', gap: 10},
+  row: {flexDirection: 'row', gap: 10},
   cell: {flex: 1},
   narrowCell: {flexGrow: 1},
   wideCell: {flexGrow: 3, flexShrink: 1},

@@ -76,7 +76,12 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.inset,
   },
   selectedChip: {backgroundColor: colors.selected},
-  raisedChip: {...getFloatingShadow(colors), backgroundColor: colors.card},
+  raisedChip: {
+    ...getFloatingShadow(colors),
+    borderWidth: 1,
+    borderColor: colors.mapControlBorder,
+    backgroundColor: colors.card,
+  },
   label: {flexShrink: 1},
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
 }));

@@ -57,7 +57,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     borderRadius: MAP_CONTROL_SIZE / 2,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.mapControlBorder,
     backgroundColor: colors.card,
   },
   activeSurface: {

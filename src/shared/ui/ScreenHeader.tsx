@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../theme/theme';
-import {AppText} from './AppText';
+import {AppText, CompactText} from './AppText';
 import {IconButton} from './IconButton';
 
 interface ScreenHeaderProps {
@@ -25,37 +25,39 @@ export function ScreenHeader({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, {paddingTop: insets.top}]}>
-      <View style={[styles.titleRow, onBack && styles.titleRowWithBack]}>
-        {onBack && (
-          <IconButton
-            label="Back"
-            icon={ArrowLeft}
-            color="onHeader"
-            onPress={onBack}
-          />
-        )}
-        <View style={styles.titles}>
-          <AppText
-            role="heading"
-            variant="header"
-            color="onHeader"
-            numberOfLines={1}>
-            {title}
-          </AppText>
-          {subtitle ? (
+    <CompactText>
+      <View style={[styles.header, {paddingTop: insets.top}]}>
+        <View style={[styles.titleRow, onBack && styles.titleRowWithBack]}>
+          {onBack && (
+            <IconButton
+              label="Back"
+              icon={ArrowLeft}
+              color="onHeader"
+              onPress={onBack}
+            />
+          )}
+          <View style={styles.titles}>
             <AppText
-              variant="secondary"
-              color="onHeaderSecondary"
-              numberOfLines={1}>
-              {subtitle}
+              role="heading"
+              variant="header"
+              color="onHeader"
+              numberOfLines={2}>
+              {title}
             </AppText>
-          ) : null}
+            {subtitle ? (
+              <AppText
+                variant="secondary"
+                color="onHeaderSecondary"
+                numberOfLines={1}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {action}
         </View>
-        {action}
+        {children ? <View style={styles.content}>{children}</View> : null}
       </View>
-      {children ? <View style={styles.content}>{children}</View> : null}
-    </View>
+    </CompactText>
   );
 }
 

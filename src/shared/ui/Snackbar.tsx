@@ -1,7 +1,6 @@
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {createThemedStyles, getFloatingShadow} from '../theme/theme';
-import {COMPACT_FONT_SCALE} from '../theme/typography';
-import {AppText} from './AppText';
+import {AppText, CompactText} from './AppText';
 import {TextButton} from './TextButton';
 
 interface SnackbarProps {
@@ -14,19 +13,20 @@ interface SnackbarProps {
 export function Snackbar({message, onUndo, style}: SnackbarProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.snackbar, style]}>
-      <AppText
-        role="alert"
-        aria-live="polite"
-        variant="label"
-        color="onOverlay"
-        numberOfLines={onUndo ? 2 : 3}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.message}>
-        {message}
-      </AppText>
-      {onUndo && <TextButton label="Undo" color="accent" onPress={onUndo} />}
-    </View>
+    <CompactText>
+      <View style={[styles.snackbar, style]}>
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="label"
+          color="onOverlay"
+          numberOfLines={onUndo ? 2 : 3}
+          style={styles.message}>
+          {message}
+        </AppText>
+        {onUndo && <TextButton label="Undo" color="accent" onPress={onUndo} />}
+      </View>
+    </CompactText>
   );
 }
 

@@ -29,7 +29,7 @@ export function Tag({label, icon, tone = 'neutral', isSmall}: TagProps) {
         variant={isSmall ? 'caption' : 'label'}
         color={text}
         numberOfLines={1}
-        maxFontSizeMultiplier={isSmall ? COMPACT_FONT_SCALE : undefined}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.label}>
         {label}
       </AppText>
@@ -37,14 +37,25 @@ export function Tag({label, icon, tone = 'neutral', isSmall}: TagProps) {
   );
 }
 
-export function TagRow({children}: {children: ReactNode}) {
-  return <View style={styles.row}>{children}</View>;
+interface TagRowProps {
+  /** Truncates the tags instead of wrapping them. */
+  isSingleLine?: boolean;
+  children: ReactNode;
+}
+
+export function TagRow({isSingleLine, children}: TagRowProps) {
+  return (
+    <View style={[styles.row, !isSingleLine && styles.wrappingRow]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   tag: {
     minHeight: 28,
     maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,
@@ -53,5 +64,6 @@ const styles = StyleSheet.create({
   },
   smallTag: {minHeight: 22, gap: 4, paddingHorizontal: 8},
   label: {flexShrink: 1},
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  row: {flexDirection: 'row', gap: 6},
+  wrappingRow: {flexWrap: 'wrap'},
 });

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {joinDetails} from '@/shared/lib/text';
+import {joinCounts} from '@/shared/lib/text';
 import {AppText} from '@/shared/ui/AppText';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
 import type {EntryCounts} from '../dayLog';
@@ -16,14 +16,17 @@ export function ProgressSummary({counts, metric}: ProgressSummaryProps) {
   return (
     <>
       <View style={styles.row}>
-        <AppText color="onHeader">
+        <AppText color="onHeader" style={styles.count}>
           <AppText variant="count" color="onHeader">
             {`${isRemaining ? pending : delivered}/${total}`}
           </AppText>
           {` ${metric}`}
         </AppText>
-        <AppText color="onHeaderSecondary">
-          {joinDetails(
+        <AppText
+          variant="secondary"
+          color="onHeaderSecondary"
+          style={styles.details}>
+          {joinCounts(
             late > 0 && `${late} late`,
             skipped > 0 && `${skipped} skipped`,
           )}
@@ -40,12 +43,15 @@ export function ProgressSummary({counts, metric}: ProgressSummaryProps) {
 }
 
 const styles = StyleSheet.create({
+  // Holds two lines of details, so that a first late stop does not move the rows.
   row: {
+    minHeight: 44,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: 12,
-    marginTop: -4,
+    alignItems: 'flex-end',
+    gap: 8,
+    marginTop: -8,
   },
+  // On a phone, nested text takes its line height from the outer element.
+  count: {flexShrink: 1, lineHeight: 38},
+  details: {flex: 1, minWidth: 84, paddingBottom: 3, textAlign: 'right'},
 });

@@ -24,7 +24,7 @@ export function useComplaintForm(customerId: string, complaintId?: string) {
       resolved: complaint?.resolved ?? false,
     },
   });
-  const {status, submitForm, runSave} = useFormSession(form);
+  const {status, submitForm, runDelete} = useFormSession(form);
 
   return {
     control: form.control,
@@ -39,6 +39,6 @@ export function useComplaintForm(customerId: string, complaintId?: string) {
       ),
     deleteComplaint:
       complaint &&
-      (() => void runSave(() => recordActions.deleteComplaint(complaint.id))),
+      (() => runDelete(() => recordActions.deleteComplaint(complaint.id))),
   };
 }

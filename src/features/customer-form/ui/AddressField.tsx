@@ -1,20 +1,21 @@
 import MapPinSearch from 'lucide-react-native/icons/map-pin-search';
 import {useMemo, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
-import {Keyboard, type TextInput} from 'react-native';
+import {
+  ActivityIndicator,
+  Keyboard,
+  StyleSheet,
+  type TextInput,
+} from 'react-native';
 import type {Customer} from '@/entities/customer/customer';
 import {isFormattedCoordinate} from '@/shared/lib/geo';
+import {useThemeColors} from '@/shared/theme/theme';
 import {AppText} from '@/shared/ui/AppText';
 import {Chip, ChipRow} from '@/shared/ui/Chip';
 import {TextField} from '@/shared/ui/TextField';
 import type {CustomerFormControl} from '../model/customerSchema';
 import {getNearbyStreets, getStreetCompletions} from '../model/suggestions';
 import type {CustomerPin} from '../model/useCustomerPin';
-
-const LOOKUP_HINTS: Record<string, string> = {
-  pending: 'Looking up the address…',
-  failed: 'No address found. Type it, or save the position as it is.',
-};
 
 interface AddressFieldProps {
   control: CustomerFormControl;
@@ -29,6 +30,7 @@ export function AddressField({
 }: AddressFieldProps) {
   const {pin, lookupStatus, searchStatus, markAddressTyped, findAddress} =
     customerPin;
+  const colors = useThemeColors();
   const inputRef = useRef<TextInput>(null);
   const [isCursorAtStart, setIsCursorAtStart] = useState(false);
   const {
@@ -39,13 +41,14 @@ export function AddressField({
     () => (pin ? getNearbyStreets(otherCustomers, pin) : []),
     [otherCustomers, pin],
   );
+  // None while a lookup is pending: its answer would move the fields below.
   const completions =
-    lookupStatus === 'found' ? [] : getStreetCompletions(streets, address);
+    lookupStatus === 'pending' || lookupStatus === 'found'
+      ? []
+      : getStreetCompletions(streets, address);
   const canFindAddress = customerPin.isSearchable(address);
-  const hint =
-    searchStatus === 'searching'
-      ? LOOKUP_HINTS.pending
-      : LOOKUP_HINTS[lookupStatus];
+  const isLookingUp =
+    lookupStatus === 'pending' || searchStatus === 'searching';
 
   function applyCompletion(completion: (typeof completions)[number]) {
     markAddressTyped();
@@ -73,14 +76,23 @@ export function AddressField({
         markAddressTyped();
       }}
       onSubmitEditing={() => !pin && canFindAddress && void findAddress()}
+      trailing={
+        isLookingUp && (
+          <ActivityIndicator
+            aria-label="Looking up the address"
+            color={colors.link}
+            style={styles.spinner}
+          />
+        )
+      }
       footer={
         <>
-          {hint && (
+          {lookupStatus === 'failed' && (
             <AppText
               variant="secondary"
               color="textSecondary"
               aria-live="polite">
-              {hint}
+              No address found. Type it, or save the position as it is.
             </AppText>
           )}
           {(completions.length > 0 || canFindAddress) && (
@@ -109,3 +121,5 @@ export function AddressField({
     />
   );
 }
+
+const styles = StyleSheet.create({spinner: {marginRight: 14}});

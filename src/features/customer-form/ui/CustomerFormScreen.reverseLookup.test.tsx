@@ -20,7 +20,7 @@ describe('address of a long-press', () => {
     await renderLongPressForm({geocoderBehavior: 'delayed'});
 
     expect(getAddressInput()).toHaveDisplayValue(HOUSE_COORDINATE_TEXT);
-    expect(screen.getByText('Looking up the address…')).toBeVisible();
+    expect(screen.getByLabelText('Looking up the address')).toBeVisible();
   });
 
   test('is replaced by an answer within 5 s', async () => {

@@ -1,6 +1,4 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {DEFAULT_SETTINGS} from '@/entities/settings/settings';
-import {getWeekday} from '@/shared/lib/dates';
 import {buildCustomer, buildDayLog, buildRoute, TODAY} from '@test/builders';
 import {
   loadCustomers,
@@ -115,7 +113,6 @@ describe('position in the route', () => {
     const customers = buildRoute(2);
     return renderLongPressForm({
       customers,
-      settings: {...DEFAULT_SETTINGS, lastDayFilter: getWeekday(TODAY)},
       dayLogs: [buildDayLog(TODAY, customers, ['05:00'])],
     });
   }

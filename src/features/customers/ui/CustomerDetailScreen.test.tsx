@@ -139,7 +139,7 @@ describe('deleting', () => {
 
     await deleteCustomer();
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t delete/);
     expect(screen.getByRole('heading', {name: '1 Maple Avenue'})).toBeVisible();
   });
 });

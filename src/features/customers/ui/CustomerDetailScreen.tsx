@@ -23,7 +23,7 @@ export function CustomerDetailScreen({
   const {customerId} = route.params;
   const insets = useSafeAreaInsets();
   const {recordActions, viewStore} = useStores();
-  const {status, runSave} = useSaveSession(false);
+  const {status, runDelete} = useSaveSession(false);
   const detail = useCustomerDetail(customerId);
 
   if (!detail) {
@@ -63,7 +63,7 @@ export function CustomerDetailScreen({
         <DeleteButton
           noun="customer"
           consequence={`${customer.address} leaves your route for good, along with their tips, complaints and vacations. Past logs stay as they are.`}
-          onDelete={() => void runSave(deleteCustomer)}
+          onDelete={() => runDelete(deleteCustomer)}
         />
       </ScrollView>
       {status.saveError && (

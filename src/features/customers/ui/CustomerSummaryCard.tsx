@@ -17,6 +17,10 @@ import {CustomerVacationSwitch} from '@/store/ui/CustomerVacationSwitch';
 import {useShowOnMap} from '../model/useShowOnMap';
 import {ScheduleChips} from './ScheduleChips';
 
+/** The header may truncate longer text, so the card repeats it in full. */
+const MAX_HEADER_ADDRESS_LENGTH = 32;
+const MAX_HEADER_NAME_LENGTH = 24;
+
 interface CustomerSummaryCardProps {
   customer: Customer;
   routePosition: number;
@@ -36,6 +40,12 @@ export function CustomerSummaryCard({
 
   return (
     <View style={styles.card}>
+      {customer.address.length > MAX_HEADER_ADDRESS_LENGTH && (
+        <AppText variant="rowTitle">{customer.address}</AppText>
+      )}
+      {customer.name && customer.name.length > MAX_HEADER_NAME_LENGTH && (
+        <AppText color="textSecondary">{customer.name}</AppText>
+      )}
       <View style={styles.row}>
         <ScheduleChips days={customer.days} />
         <View style={styles.color}>

@@ -21,6 +21,8 @@ export const CENTER_ANCHOR = 0.5;
 export const HEADING_UP_ANCHOR = 0.72;
 
 const FIT_MARGIN = {x: 72, y: 24};
+/** On a short screen the route may extend under the overlays. */
+const MIN_FIT_HEIGHT = 240;
 const EDGE_MARGIN = {x: 16, y: 12};
 /** Keeps the indicator clear of the overlays and the controls on the right. */
 const INDICATOR_MARGIN = {left: 34, right: 92, y: 32};
@@ -71,7 +73,7 @@ export function getOverviewCamera(
   const [minY, maxY] = [Math.min(...ys), Math.max(...ys)];
   const worldSize = Math.min(
     Math.max(1, layout.width - 2 * FIT_MARGIN.x) / (maxX - minX),
-    Math.max(FIT_MARGIN.y, getVisibleHeight(layout) - 2 * FIT_MARGIN.y) /
+    Math.max(MIN_FIT_HEIGHT, getVisibleHeight(layout) - 2 * FIT_MARGIN.y) /
       (maxY - minY),
   );
   const camera = {

@@ -1,25 +1,18 @@
 import {getLastComplaint} from '@/entities/complaint/complaint';
 import type {PendingStop} from '@/entities/day-log/nextStop';
-import {useRecords, useSetting, useStores} from '@/store/storeHooks';
+import {useRecords, useStores} from '@/store/storeHooks';
 import {useTapGuard} from './tapGuard';
 
-export function useNextStopCard(stop: PendingStop) {
-  const {recordActions, stopActions} = useStores();
-  const isNearestMode = useSetting('nextStopMode') === 'nearest';
+export function useNextStopCard({customerId, entry}: PendingStop) {
+  const {stopActions} = useStores();
   const lastComplaint = useRecords(({complaints}) =>
-    getLastComplaint(complaints, stop.customerId),
+    getLastComplaint(complaints, customerId),
   );
   const runUnlessRepeated = useTapGuard();
 
   return {
-    isNearestMode,
     lastComplaint,
-    deliverStop: () =>
-      runUnlessRepeated(() => stopActions.deliverStop(stop.entry)),
-    skipStop: () => runUnlessRepeated(() => stopActions.skipStop(stop.entry)),
-    toggleMode: () =>
-      recordActions.updateSettings({
-        nextStopMode: isNearestMode ? 'routeOrder' : 'nearest',
-      }),
+    deliverStop: () => runUnlessRepeated(() => stopActions.deliverStop(entry)),
+    skipStop: () => runUnlessRepeated(() => stopActions.skipStop(entry)),
   };
 }

@@ -13,7 +13,7 @@ import {TONES} from '@/shared/ui/tones';
 
 interface ComplaintNoteProps {
   complaint: Complaint;
-  numberOfLines?: number;
+  numberOfLines: number;
 }
 
 export function ComplaintNote({complaint, numberOfLines}: ComplaintNoteProps) {

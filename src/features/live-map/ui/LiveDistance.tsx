@@ -4,7 +4,6 @@ import {
   getDistanceMeters,
   type Coordinate,
 } from '@/shared/lib/geo';
-import {COMPACT_FONT_SCALE} from '@/shared/theme/typography';
 import {AppText} from '@/shared/ui/AppText';
 import {useLocationState} from '@/store/storeHooks';
 import {getStreetSide} from '../model/streetSide';
@@ -19,14 +18,10 @@ export function LiveDistance({house}: {house: Coordinate}) {
   const side = getStreetSide(position, heading, house);
   return (
     <View style={styles.column}>
-      <AppText variant="headline" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <AppText variant="headline">
         {formatDistance(getDistanceMeters(position, house))}
       </AppText>
-      {side && (
-        <AppText variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {`on the ${side}`}
-        </AppText>
-      )}
+      {side && <AppText variant="label">{`on the ${side}`}</AppText>}
     </View>
   );
 }

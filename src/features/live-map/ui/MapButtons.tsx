@@ -22,7 +22,7 @@ interface MapButtonsProps {
   layout: MapLayout;
 }
 
-/** A column on the right; where that does not fit, a row above the card. */
+/** A column on the right; where that does not fit, a row above the card with a gap for the driver. */
 export function MapButtons({controller, layout}: MapButtonsProps) {
   const {recordActions} = useStores();
   const isTrafficOn = useSetting('trafficOn');
@@ -72,6 +72,11 @@ const styles = StyleSheet.create({
     gap: GAP,
     pointerEvents: 'box-none',
   },
-  row: {flexDirection: 'row', alignItems: 'flex-end'},
-  lowerGroup: {marginTop: 'auto', gap: GAP, pointerEvents: 'box-none'},
+  row: {left: 12, flexDirection: 'row', alignItems: 'flex-end'},
+  lowerGroup: {
+    marginTop: 'auto',
+    marginLeft: 'auto',
+    gap: GAP,
+    pointerEvents: 'box-none',
+  },
 });

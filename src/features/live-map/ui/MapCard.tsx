@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {createThemedStyles, getFloatingShadow} from '@/shared/theme/theme';
+import {CompactText} from '@/shared/ui/AppText';
 import {getCardStyle} from '@/shared/ui/cardStyles';
 
 interface MapCardProps {
@@ -13,15 +14,17 @@ interface MapCardProps {
 export function MapCard({label, actions, children}: MapCardProps) {
   const styles = useStyles();
   return (
-    <View role="region" aria-label={label} style={styles.card}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-      <View style={styles.actions}>{actions}</View>
-    </View>
+    <CompactText>
+      <View role="region" aria-label={label} style={styles.card}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <View style={styles.actions}>{actions}</View>
+      </View>
+    </CompactText>
   );
 }
 

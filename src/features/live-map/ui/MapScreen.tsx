@@ -17,6 +17,8 @@ import {MarkerLayer} from './MarkerLayer';
 import {MarkerSheet} from './MarkerSheet';
 import {RouteCard} from './RouteCard';
 
+const MIN_REGULAR_CARD_MAP_HEIGHT = 600;
+
 export function MapScreen({route}: BottomTabScreenProps<TabParamList, 'Map'>) {
   const {MapView} = useServices();
   const insets = useSafeAreaInsets();
@@ -81,6 +83,7 @@ export function MapScreen({route}: BottomTabScreenProps<TabParamList, 'Map'>) {
       <TapGuardContext value={tapGuard}>
         <View onLayout={onCardLayout} style={styles.cardArea}>
           <RouteCard
+            isCompact={layout.height < MIN_REGULAR_CARD_MAP_HEIGHT}
             onShowCustomer={showCoordinate}
             onSelectCustomer={selectCustomer}
           />

@@ -1,6 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {DEFAULT_SETTINGS} from '@/entities/settings/settings';
-import {getWeekday} from '@/shared/lib/dates';
 import {
   buildCoordinate,
   buildCustomer,
@@ -22,7 +20,6 @@ async function openSheetWithResult(result) {
   const customers = buildRoute(2);
   await renderApp({
     customers,
-    settings: {...DEFAULT_SETTINGS, lastDayFilter: getWeekday(TODAY)},
     dayLogs: [buildDayLog(TODAY, customers, [result])],
   });
   await pressButton(/^Stop 1/);

@@ -70,11 +70,14 @@ export function MarkerSheet({customer, onSelect}: MarkerSheetProps) {
           size={44}
         />
         <View style={styles.titles}>
-          <AppText role="heading" variant="headline">
+          <AppText role="heading" variant="headline" numberOfLines={3}>
             {customer.address}
           </AppText>
           {subtitle !== '' && (
-            <AppText variant="secondary" color="textSecondary">
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={2}>
               {subtitle}
             </AppText>
           )}
@@ -82,8 +85,12 @@ export function MarkerSheet({customer, onSelect}: MarkerSheetProps) {
         {entry && <DeliveryTime entry={entry} />}
       </View>
       <DeliveryTags customer={customer} />
-      {customer.notes !== '' && <AppText>{customer.notes}</AppText>}
-      {lastComplaint && <ComplaintNote complaint={lastComplaint} />}
+      {customer.notes !== '' && (
+        <AppText numberOfLines={5}>{customer.notes}</AppText>
+      )}
+      {lastComplaint && (
+        <ComplaintNote complaint={lastComplaint} numberOfLines={2} />
+      )}
       <CustomerVacationSwitch
         customerId={customer.id}
         onNavigate={closeSheet}

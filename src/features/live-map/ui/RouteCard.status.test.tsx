@@ -1,6 +1,4 @@
 import {screen} from '@testing-library/react-native';
-import {DEFAULT_SETTINGS} from '@/entities/settings/settings';
-import {getWeekday} from '@/shared/lib/dates';
 import {
   buildCustomer,
   buildDayLog,
@@ -33,7 +31,6 @@ describe('status cards', () => {
     const customers = buildRoute(3, () => ({targetTime: '05:00'}));
     await renderApp({
       customers,
-      settings: {...DEFAULT_SETTINGS, lastDayFilter: getWeekday(TODAY)},
       dayLogs: [buildDayLog(TODAY, customers, ['04:50', '05:05', 'skipped'])],
     });
 

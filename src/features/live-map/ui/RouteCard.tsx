@@ -10,11 +10,12 @@ import {
 } from './StatusCards';
 
 interface RouteCardProps {
+  isCompact: boolean;
   onShowCustomer: (coordinate: Coordinate) => void;
   onSelectCustomer: (customerId: string) => void;
 }
 
-export function RouteCard(handlers: RouteCardProps) {
+export function RouteCard(nextStopProps: RouteCardProps) {
   const {isToday, counts, nextStop} = useRouteState(state => state);
   const hasCustomers = useRecords(({customers}) => customers.length > 0);
 
@@ -28,7 +29,7 @@ export function RouteCard(handlers: RouteCardProps) {
     return <UnreadableLogCard />;
   }
   if (nextStop) {
-    return <NextStopCard stop={nextStop} counts={counts} {...handlers} />;
+    return <NextStopCard stop={nextStop} counts={counts} {...nextStopProps} />;
   }
   return counts.total === 0 ? (
     <NoStopsCard />

@@ -6,7 +6,7 @@ import {
   NO_STOPS_TODAY_MESSAGE,
   UNREADABLE_LOG_MESSAGE,
 } from '@/entities/day-log/emptyRouteMessages';
-import {joinDetails} from '@/shared/lib/text';
+import {joinCounts} from '@/shared/lib/text';
 import {AppText} from '@/shared/ui/AppText';
 import {Button} from '@/shared/ui/Button';
 import {PorchIllustration} from '@/shared/ui/PorchIllustration';
@@ -72,7 +72,7 @@ export function RouteCompleteCard({counts}: {counts: EntryCounts}) {
   return (
     <StatusCard
       title="Route complete"
-      message={joinDetails(
+      message={joinCounts(
         `${counts.delivered} delivered`,
         `${counts.skipped} skipped`,
         `${counts.late} late`,

@@ -24,7 +24,9 @@ export const LogEntryRow = memo(function LogEntryRow({
   return (
     <View accessible role="listitem" style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="rowTitle">{entry.addressSnapshot}</AppText>
+        <AppText variant="rowTitle" numberOfLines={3}>
+          {entry.addressSnapshot}
+        </AppText>
         <AppText variant="secondary" color="textSecondary">
           {joinDetails(
             `Stop ${number}`,

@@ -21,7 +21,7 @@ export function useTipForm(customerId: string, tipId?: string) {
       note: tip?.note ?? '',
     },
   });
-  const {status, submitForm, runSave} = useFormSession(form);
+  const {status, submitForm, runDelete} = useFormSession(form);
 
   return {
     control: form.control,
@@ -36,7 +36,6 @@ export function useTipForm(customerId: string, tipId?: string) {
           note,
         }),
       ),
-    deleteTip:
-      tip && (() => void runSave(() => recordActions.deleteTip(tip.id))),
+    deleteTip: tip && (() => runDelete(() => recordActions.deleteTip(tip.id))),
   };
 }

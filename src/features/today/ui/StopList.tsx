@@ -2,13 +2,13 @@ import {useCallback} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import type {Stop} from '@/entities/day-log/stop';
-import {TYPOGRAPHY} from '@/shared/theme/typography';
+import {COMPACT_FONT_SCALE, TYPOGRAPHY} from '@/shared/theme/typography';
 import {useNextStopScroll} from '../model/useNextStopScroll';
 import {useDragWindowSize, useTouchTracking} from '../model/useStopDrag';
 import {useStopRowActions} from '../model/useStopRowActions';
 import {StopRow} from './StopRow';
 
-const TOP_PADDING = 8;
+const TOP_PADDING = 4;
 const ROW_TEXT_HEIGHT =
   TYPOGRAPHY.rowTitle.lineHeight + TYPOGRAPHY.secondary.lineHeight;
 /** The padding of a row and the gap to the next. */
@@ -21,7 +21,9 @@ function getStopKey(stop: Stop): string {
 export function StopList({stops}: {stops: Stop[]}) {
   const {fontScale} = useWindowDimensions();
   // A known row height lets the list scroll to any stop without measuring rows.
-  const rowHeight = Math.ceil(ROW_TEXT_HEIGHT * fontScale) + ROW_SPACING;
+  const rowHeight =
+    Math.ceil(ROW_TEXT_HEIGHT * Math.min(fontScale, COMPACT_FONT_SCALE)) +
+    ROW_SPACING;
   const rowActions = useStopRowActions();
   const {listRef, onContentSizeChange} = useNextStopScroll(rowHeight);
   const {panGesture, canStartDrag} = useTouchTracking();

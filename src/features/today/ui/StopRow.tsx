@@ -9,7 +9,7 @@ import type {Stop} from '@/entities/day-log/stop';
 import {DeliveryTime} from '@/entities/day-log/ui/DeliveryTime';
 import {joinDetails} from '@/shared/lib/text';
 import {createThemedStyles} from '@/shared/theme/theme';
-import {AppText} from '@/shared/ui/AppText';
+import {AppText, CompactText} from '@/shared/ui/AppText';
 import {getCardStyle} from '@/shared/ui/cardStyles';
 import {Icon} from '@/shared/ui/Icon';
 import {IconButton} from '@/shared/ui/IconButton';
@@ -52,82 +52,84 @@ export const StopRow = memo(function StopRow({
   );
 
   return (
-    <View style={[styles.cell, {height}]}>
-      <View
-        style={[
-          styles.row,
-          isNext && styles.nextRow,
-          isSkipped && styles.skippedRow,
-        ]}>
-        {/* Screen readers reorder through the accessibility actions instead. */}
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          disabled={!customer}
-          hitSlop={{left: 12}}
-          onPressIn={() => {
-            if (canStartDrag()) {
-              startDrag();
-            }
-          }}
-          style={styles.dragHandle}>
-          {customer && (
-            <Icon icon={GripVertical} color="textSecondary" size={18} />
-          )}
-        </Pressable>
-        {entry && (
-          <StopCheckbox entry={entry} address={address} actions={actions} />
-        )}
-        <Touchable
-          aria-label={`${address}, stop ${details}${isNext ? ', next' : ''}`}
-          accessibilityActions={customer ? MOVE_ACTIONS : undefined}
-          onAccessibilityAction={({nativeEvent}) => {
-            const step = nativeEvent.actionName === 'moveUp' ? -1 : 1;
-            actions.moveStopBy(number - 1, step);
-          }}
-          onPress={
-            customer ? () => actions.openCustomer(customerId) : undefined
-          }
-          style={styles.texts}>
-          <AppText
-            variant="rowTitle"
-            color={isSkipped ? 'textSecondary' : 'textPrimary'}
-            numberOfLines={1}
-            style={isSkipped && styles.skippedAddress}>
-            {address}
-          </AppText>
-          <View style={styles.detailsRow}>
-            {customer && <ColorDot color={customer.color} size={10} />}
-            <AppText
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.details}>
-              {details}
-            </AppText>
-          </View>
-        </Touchable>
-        {entry?.status === 'pending' ? (
-          <IconButton
-            label={`Skip ${address}`}
-            icon={X}
-            color="textSecondary"
-            onPress={() => actions.skipStop(entry)}
-          />
-        ) : (
-          <View style={styles.trailing}>
-            {entry && <DeliveryTime entry={entry} />}
-            {isSkipped && (
-              <TextButton
-                label="Restore"
-                accessibleName={`Restore ${address}`}
-                onPress={() => actions.restoreStop(entry)}
-              />
+    <CompactText>
+      <View style={[styles.cell, {height}]}>
+        <View
+          style={[
+            styles.row,
+            isNext && styles.nextRow,
+            isSkipped && styles.skippedRow,
+          ]}>
+          {/* Screen readers reorder through the accessibility actions instead. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            disabled={!customer}
+            hitSlop={{left: 12}}
+            onPressIn={() => {
+              if (canStartDrag()) {
+                startDrag();
+              }
+            }}
+            style={styles.dragHandle}>
+            {customer && (
+              <Icon icon={GripVertical} color="textSecondary" size={18} />
             )}
-          </View>
-        )}
+          </Pressable>
+          {entry && (
+            <StopCheckbox entry={entry} address={address} actions={actions} />
+          )}
+          <Touchable
+            aria-label={`${address}, stop ${details}${isNext ? ', next' : ''}`}
+            accessibilityActions={customer ? MOVE_ACTIONS : undefined}
+            onAccessibilityAction={({nativeEvent}) => {
+              const step = nativeEvent.actionName === 'moveUp' ? -1 : 1;
+              actions.moveStopBy(number - 1, step);
+            }}
+            onPress={
+              customer ? () => actions.openCustomer(customerId) : undefined
+            }
+            style={styles.texts}>
+            <AppText
+              variant="rowTitle"
+              color={isSkipped ? 'textSecondary' : 'textPrimary'}
+              numberOfLines={1}
+              style={isSkipped && styles.skippedAddress}>
+              {address}
+            </AppText>
+            <View style={styles.detailsRow}>
+              {customer && <ColorDot color={customer.color} size={10} />}
+              <AppText
+                variant="secondary"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.details}>
+                {details}
+              </AppText>
+            </View>
+          </Touchable>
+          {entry?.status === 'pending' ? (
+            <IconButton
+              label={`Skip ${address}`}
+              icon={X}
+              color="textSecondary"
+              onPress={() => actions.skipStop(entry)}
+            />
+          ) : (
+            <View style={styles.trailing}>
+              {entry && <DeliveryTime entry={entry} />}
+              {isSkipped && (
+                <TextButton
+                  label="Restore"
+                  accessibleName={`Restore ${address}`}
+                  onPress={() => actions.restoreStop(entry)}
+                />
+              )}
+            </View>
+          )}
+        </View>
       </View>
-    </View>
+    </CompactText>
   );
 });
 

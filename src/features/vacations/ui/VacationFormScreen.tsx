@@ -55,11 +55,13 @@ export function VacationFormScreen({route}: StackScreenProps<'VacationForm'>) {
           </ChipRow>
         }
       />
-      <AppText color="textSecondary">
-        {endDate
-          ? `Back on your route from ${formatDate(addDays(endDate, 1), 'weekdayDayMonth')}.`
-          : 'Off your route until you switch Vacation off in this customer’s details.'}
-      </AppText>
+      {(endDate === null || endDate >= startDate) && (
+        <AppText color="textSecondary">
+          {endDate
+            ? `Back on your route from ${formatDate(addDays(endDate, 1), 'weekdayDayMonth')}.`
+            : 'Off your route until you switch Vacation off in this customer’s details.'}
+        </AppText>
+      )}
     </FormScreen>
   );
 }
