@@ -178,6 +178,7 @@ export const MAP_FLOWS = [
         await zoomOut(page, 2);
       },
       'map-long-press-zoomed-in': async page => {
+        await zoomOut(page, 1);
         await longPressMap(page, {x: 0, y: 0}, page.getByText('Zoomed in.'));
       },
     },

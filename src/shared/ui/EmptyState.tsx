@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
   },
   title: {maxWidth: 320, marginTop: 20, textAlign: 'center'},
   message: {maxWidth: 320, marginTop: 6, textAlign: 'center'},
-  action: {flexGrow: 0, marginTop: 20, paddingHorizontal: 20},
+  action: {flexGrow: 0, marginTop: 20, paddingHorizontal: 16},
 });

@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {joinCounts} from '@/shared/lib/text';
+import {joinDetails} from '@/shared/lib/text';
+import {TYPOGRAPHY} from '@/shared/theme/typography';
 import {AppText} from '@/shared/ui/AppText';
 import {ProgressBar} from '@/shared/ui/ProgressBar';
 import type {EntryCounts} from '../dayLog';
@@ -24,9 +25,8 @@ export function ProgressSummary({counts, metric}: ProgressSummaryProps) {
         </AppText>
         <AppText
           variant="secondary"
-          color="onHeaderSecondary"
-          style={styles.details}>
-          {joinCounts(
+          color="onHeaderSecondary">
+          {joinDetails(
             late > 0 && `${late} late`,
             skipped > 0 && `${skipped} skipped`,
           )}
@@ -43,15 +43,14 @@ export function ProgressSummary({counts, metric}: ProgressSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  // Holds two lines of details, so that a first late stop does not move the rows.
   row: {
-    minHeight: 44,
     flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: 8,
-    marginTop: -8,
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    marginTop: -4,
   },
   // On a phone, nested text takes its line height from the outer element.
-  count: {flexShrink: 1, lineHeight: 38},
-  details: {flex: 1, minWidth: 84, paddingBottom: 3, textAlign: 'right'},
+  count: {lineHeight: TYPOGRAPHY.count.lineHeight},
 });

@@ -30,6 +30,7 @@ export function CustomersScreen() {
     [navigation],
   );
 
+  const hasNoMatches = customerCount > 0 && matches.length === 0;
   const listRef = useRef<FlashListRef<Customer>>(null);
 
   // The best matches come first, so each query starts at the top.
@@ -50,7 +51,7 @@ export function CustomersScreen() {
         />
       );
     }
-    if (matches.length === 0) {
+    if (hasNoMatches) {
       return (
         <EmptyState
           icon={SearchX}
@@ -93,12 +94,12 @@ export function CustomersScreen() {
         {customerCount > 0 && <SearchInput query={query} onChange={setQuery} />}
       </ScreenHeader>
       {renderContent()}
-      <Touchable
+      {!hasNoMatches && (<Touchable
         aria-label="Add customer"
         onPress={() => navigation.navigate('CustomerForm', {})}
         style={styles.addButton}>
         <Icon icon={Plus} color="onAccent" size={28} strokeWidth={2.5} />
-      </Touchable>
+      </Touchable>)}
       <NoticeSnackbar style={styles.snackbar} />
     </Screen>
   );

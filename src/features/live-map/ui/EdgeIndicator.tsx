@@ -7,6 +7,8 @@ import {useRouteState, useViewState} from '@/store/storeHooks';
 import {getEdgeIndicator, type MapLayout} from '../model/cameraGeometry';
 
 const RADIUS = MIN_TOUCH_SIZE / 2;
+/** The snackbar above the card, with its margin. */
+const NOTICE_HEIGHT = 56;
 
 interface EdgeIndicatorProps {
   layout: MapLayout;
@@ -18,8 +20,10 @@ export function EdgeIndicator({layout, onPress}: EdgeIndicatorProps) {
   const styles = useStyles();
   const camera = useViewState(state => state.camera);
   const stop = useRouteState(state => state.nextStop);
+  const hasNotice = useViewState(state => state.notice !== null);
+  const bottomInset = layout.bottomInset + (hasNotice ? NOTICE_HEIGHT : 0);
   const indicator =
-    camera && stop && getEdgeIndicator(camera, layout, stop.customer);
+    camera && stop && getEdgeIndicator(camera, {...layout, bottomInset}, stop.customer);
   if (!indicator) {
     return null;
   }
