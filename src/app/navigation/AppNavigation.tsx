@@ -1,4 +1,3 @@
-import {PortalProvider} from '@gorhom/portal';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -6,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useIsDarkTheme, useThemeColors} from '@/shared/theme/theme';
+import {SheetHost} from '@/shared/ui/SheetHost';
 import {AppFrame} from '../AppFrame';
 import {useKeepAwake} from '../useKeepAwake';
 import {StackNavigator} from './StackNavigator';
@@ -35,11 +35,11 @@ export function AppNavigation() {
       theme={theme}
       documentTitle={{enabled: false}}
       onStateChange={() => setRouteName(navigationRef.getCurrentRoute()?.name)}>
-      <PortalProvider>
+      <SheetHost>
         <AppFrame isMapVisible={routeName === 'Map'}>
           <StackNavigator />
         </AppFrame>
-      </PortalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

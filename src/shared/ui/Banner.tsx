@@ -1,5 +1,6 @@
 import type {LucideIcon} from 'lucide-react-native';
 import {StyleSheet, View} from 'react-native';
+import {useAnnouncement} from '../lib/useAnnouncement';
 import {useThemeColors} from '../theme/theme';
 import {AppText, CompactText} from './AppText';
 import {Icon} from './Icon';
@@ -16,13 +17,13 @@ interface BannerProps {
 export function Banner({icon, message, tone, action}: BannerProps) {
   const colors = useThemeColors();
   const {background, text} = TONES[tone];
+  useAnnouncement(message);
   return (
     <CompactText>
       <View style={[styles.banner, {backgroundColor: colors[background]}]}>
         <Icon icon={icon} color={text} size={18} />
         <AppText
           role="alert"
-          aria-live="polite"
           variant="label"
           color={text}
           style={styles.message}>

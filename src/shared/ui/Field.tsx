@@ -8,6 +8,7 @@ import {
   type Ref,
 } from 'react';
 import {View} from 'react-native';
+import {useAnnouncement} from '../lib/useAnnouncement';
 import {createThemedStyles} from '../theme/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
@@ -58,6 +59,7 @@ export function Field({ref, label, error, footer, children}: FieldProps) {
 
 function FieldError({message}: {message: string}) {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <View style={styles.error}>
       <View style={styles.errorIcon}>
@@ -65,7 +67,6 @@ function FieldError({message}: {message: string}) {
       </View>
       <AppText
         role="alert"
-        aria-live="polite"
         variant="label"
         color="danger"
         style={styles.errorText}>

@@ -10,6 +10,7 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBackButton} from '../lib/useBackButton';
 import {createThemedStyles} from '../theme/theme';
+import {useSheetRegistration} from './SheetHost';
 
 const ANIMATION = {duration: 200};
 const MIN_TOP_GAP = 24;
@@ -29,12 +30,16 @@ export function Sheet({label, onClose, children}: SheetProps) {
 
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(onClose);
+  useSheetRegistration();
 
   return (
     <Portal>
       <View
         role="dialog"
         aria-modal
+        // On a phone, View ignores aria-modal and would be flattened.
+        accessibilityViewIsModal
+        collapsable={false}
         aria-label={label}
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}>

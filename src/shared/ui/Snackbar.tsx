@@ -1,4 +1,5 @@
 import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {useAnnouncement} from '../lib/useAnnouncement';
 import {createThemedStyles, getFloatingShadow} from '../theme/theme';
 import {AppText, CompactText} from './AppText';
 import {TextButton} from './TextButton';
@@ -12,12 +13,12 @@ interface SnackbarProps {
 
 export function Snackbar({message, onUndo, style}: SnackbarProps) {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <CompactText>
       <View style={[styles.snackbar, style]}>
         <AppText
           role="alert"
-          aria-live="polite"
           variant="label"
           color="onOverlay"
           numberOfLines={onUndo ? 2 : 3}
