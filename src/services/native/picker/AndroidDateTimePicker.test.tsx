@@ -31,7 +31,7 @@ test('opens a 24-hour clock on the initial time', () => {
   expect(dialog).toMatchObject({
     mode: 'time',
     is24Hour: true,
-    value: new Date(2001, 0, 10, 2, 30),
+    value: new Date(new Date().getFullYear(), 0, 10, 2, 30),
   });
 });
 

@@ -2,9 +2,6 @@ import dayjs from 'dayjs';
 import {toLocalDate} from '@/shared/lib/dates';
 import type {DateTimePickerProps} from '@/shared/ui/DateTimeField';
 
-/** No daylight-saving change falls on this date, so every time exists on it. */
-const TIME_REFERENCE_DATE = '2001-01-10';
-
 interface PickerDates {
   value: Date;
   minimumDate?: Date;
@@ -17,7 +14,9 @@ export function getPickerDates({
   minimumDate,
 }: DateTimePickerProps): PickerDates {
   if (mode === 'time') {
-    return {value: dayjs(`${TIME_REFERENCE_DATE}T${initialValue}`).toDate()};
+    // No daylight-saving change falls on 10 January, so every time exists on it.
+    // The year is the current one because Hermes ignores historical offsets.
+    return {value: dayjs(`${dayjs().year()}-01-10T${initialValue}`).toDate()};
   }
   const date =
     minimumDate && initialValue < minimumDate ? minimumDate : initialValue;
