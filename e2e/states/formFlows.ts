@@ -88,7 +88,7 @@ export const FORM_FLOWS = [
       'pin-address-not-found': async page => {
         await enterText(page, 'Address', '9 Nowhere Lane');
         await pressButton(page, 'Find on map');
-        await expectText(page, 'Couldn’t find that address');
+        await expectText(page, 'Couldn’t look up that address');
       },
     },
   },

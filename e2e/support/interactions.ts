@@ -51,7 +51,7 @@ export async function getCenter(locator) {
 }
 
 /** Returns the uncovered map point nearest to `offset` from the position dot. */
-export async function findMapPoint(page, offset = {x: 0, y: 0}) {
+async function findMapPoint(page, offset = {x: 0, y: 0}) {
   const positionDot = getByName(page, 'img', 'Your position');
   await expect(positionDot).toBeVisible();
   await waitForIdle(page);

@@ -74,6 +74,7 @@ export function createFakeMap() {
           getInstance().props.onDrag?.();
           finishGesture({center});
         }),
+      startDrag: () => act(async () => getInstance().props.onDrag?.()),
       pinchTo: (zoom: number) => act(async () => finishGesture({zoom})),
       longPress: (coordinate: Coordinate) =>
         act(async () => getInstance().props.onLongPress?.(coordinate)),

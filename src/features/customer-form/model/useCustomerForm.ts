@@ -11,7 +11,12 @@ import {getWeekday} from '@/shared/lib/dates';
 import {formatWeekdays} from '@/shared/lib/weekdays';
 import type {StackParamList} from '@/shared/navigation';
 import {selectTodayLog} from '@/store/records/createRecordsStore';
-import {useRecordsState, useStores, useToday} from '@/store/storeHooks';
+import {
+  useRecordsState,
+  useSetting,
+  useStores,
+  useToday,
+} from '@/store/storeHooks';
 import {useFormSession} from '@/store/useFormSession';
 import {customerSchema} from './customerSchema';
 import {
@@ -55,7 +60,9 @@ export function useCustomerForm(params: StackParamList['CustomerForm']) {
 
   const days = useWatch({control: form.control, name: 'days'});
   const isDueToday = days.includes(getWeekday(useToday()));
-  const canDeliverNext = useIsRouteUnderWay() && isDueToday && !customer;
+  const isRouteOrderMode = useSetting('nextStopMode') === 'routeOrder';
+  const canDeliverNext =
+    useIsRouteUnderWay() && isRouteOrderMode && isDueToday && !customer;
 
   function showSavedNotice({address, days}: CustomerFields) {
     const {lastDayFilter} = recordsStore.getState().records.settings;

@@ -1,4 +1,5 @@
-import {useRef, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import type {MapViewHandle} from '@/services/map';
 import type {Coordinate} from '@/shared/lib/geo';
@@ -25,10 +26,24 @@ function getInitialCamera(
 }
 
 export function usePinPlacement(pin: Coordinate | null) {
+  const navigation = useNavigation();
   const stores = useStores();
   const {width} = useSafeAreaFrame();
   const mapRef = useRef<MapViewHandle>(null);
   const [camera, setCamera] = useState(() => getInitialCamera(pin, stores));
+  /** True from a drag until the map is idle; `camera` is outdated meanwhile. */
+  const [isMoving, setIsMoving] = useState(false);
+
+  // On iOS, a drag from the left edge would otherwise close the whole form.
+  useEffect(() => {
+    navigation.setOptions({gestureEnabled: false});
+    return () => navigation.setOptions({gestureEnabled: true});
+  }, [navigation]);
+
+  function handleCameraIdle(idleCamera: MapCamera) {
+    setCamera(idleCamera);
+    setIsMoving(false);
+  }
 
   function zoomBy(zoomDelta: number) {
     const zoomedCamera = {...camera, zoom: clampZoom(camera.zoom + zoomDelta)};
@@ -39,7 +54,9 @@ export function usePinPlacement(pin: Coordinate | null) {
   return {
     mapRef,
     camera,
-    setCamera,
+    isMoving,
+    handleDrag: () => setIsMoving(true),
+    handleCameraIdle,
     zoomBy,
     isCloseEnough: canPickHouse(camera, width),
   };

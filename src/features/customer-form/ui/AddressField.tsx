@@ -1,5 +1,5 @@
 import MapPinSearch from 'lucide-react-native/icons/map-pin-search';
-import {useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {
   ActivityIndicator,
@@ -50,6 +50,13 @@ export function AddressField({
   const isLookingUp =
     lookupStatus === 'pending' || searchStatus === 'searching';
 
+  // Focusing before the render would still select all, and typing would erase the street.
+  useEffect(() => {
+    if (isCursorAtStart) {
+      inputRef.current?.focus();
+    }
+  }, [isCursorAtStart]);
+
   function applyCompletion(completion: (typeof completions)[number]) {
     markAddressTyped();
     setAddress(completion.address);
@@ -57,7 +64,6 @@ export function AddressField({
       Keyboard.dismiss();
     } else {
       setIsCursorAtStart(true);
-      inputRef.current?.focus();
     }
   }
 
@@ -71,6 +77,9 @@ export function AddressField({
       autoCorrect={false}
       selectTextOnFocus={isFormattedCoordinate(address)}
       selection={isCursorAtStart ? {start: 0, end: 0} : undefined}
+      // While `selection` is set, the cursor cannot be moved.
+      onPressIn={() => setIsCursorAtStart(false)}
+      onBlur={() => setIsCursorAtStart(false)}
       onChangeText={() => {
         setIsCursorAtStart(false);
         markAddressTyped();
@@ -88,10 +97,7 @@ export function AddressField({
       footer={
         <>
           {lookupStatus === 'failed' && (
-            <AppText
-              variant="secondary"
-              color="textSecondary"
-              aria-live="polite">
+            <AppText variant="secondary" color="textSecondary">
               No address found. Type it, or save the position as it is.
             </AppText>
           )}

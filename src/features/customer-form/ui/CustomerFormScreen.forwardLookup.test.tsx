@@ -107,7 +107,7 @@ describe('Save without a pin', () => {
       await pressButton('Save');
       await advanceTime(5200);
 
-      expect(screen.getByText(/^Couldn’t find that address/)).toBeVisible();
+      expect(screen.getByText(/^Couldn’t look up that address/)).toBeVisible();
       expect(await loadCustomers(app)).toEqual([]);
     },
   );

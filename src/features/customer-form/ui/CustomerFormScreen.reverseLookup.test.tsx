@@ -129,6 +129,15 @@ describe('moving the pin', () => {
     expect(app.pinMap.getCamera().center).toEqual(NEXT_DOOR);
   });
 
+  test('on the full screen cannot be confirmed while the map moves', async () => {
+    const app = await renderLongPressForm();
+    await pressButton('Adjust pin');
+
+    await app.pinMap.startDrag();
+
+    expect(screen.getByRole('button', {name: 'Use this spot'})).toBeDisabled();
+  });
+
   test('on the full screen is cancelled by Back', async () => {
     const app = await renderLongPressForm();
     await pressButton('Adjust pin');

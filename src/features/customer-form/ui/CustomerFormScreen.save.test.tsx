@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {DEFAULT_SETTINGS} from '@/entities/settings/settings';
 import {buildCustomer, buildDayLog, buildRoute, TODAY} from '@test/builders';
 import {
   loadCustomers,
@@ -109,11 +110,12 @@ describe('a new customer', () => {
 });
 
 describe('position in the route', () => {
-  function renderRouteUnderWay() {
+  function renderRouteUnderWay(options = {}) {
     const customers = buildRoute(2);
     return renderLongPressForm({
       customers,
       dayLogs: [buildDayLog(TODAY, customers, ['05:00'])],
+      ...options,
     });
   }
 
@@ -138,6 +140,14 @@ describe('position in the route', () => {
 
   test('cannot be chosen before the first delivery', async () => {
     await renderLongPressForm();
+
+    expect(screen.queryByText('Deliver next')).toBeNull();
+  });
+
+  test('cannot be chosen in nearest mode', async () => {
+    await renderRouteUnderWay({
+      settings: {...DEFAULT_SETTINGS, nextStopMode: 'nearest'},
+    });
 
     expect(screen.queryByText('Deliver next')).toBeNull();
   });

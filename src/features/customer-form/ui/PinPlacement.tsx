@@ -25,8 +25,15 @@ interface PinPlacementProps {
 export function PinPlacement({control, customerPin}: PinPlacementProps) {
   const {MapView} = useServices();
   const {pin, searchStatus, movePin, closePlacement} = customerPin;
-  const {mapRef, camera, setCamera, zoomBy, isCloseEnough} =
-    usePinPlacement(pin);
+  const {
+    mapRef,
+    camera,
+    isMoving,
+    handleDrag,
+    handleCameraIdle,
+    zoomBy,
+    isCloseEnough,
+  } = usePinPlacement(pin);
   const address = useWatch({control, name: 'address'});
 
   useBackButton(closePlacement);
@@ -45,7 +52,8 @@ export function PinPlacement({control, customerPin}: PinPlacementProps) {
           label="Pin map"
           initialCamera={camera}
           isFocused
-          onCameraIdle={setCamera}
+          onCameraIdle={handleCameraIdle}
+          onDrag={handleDrag}
         />
         <CenterPin control={control} />
         {searchStatus === 'notFound' && (
@@ -53,7 +61,7 @@ export function PinPlacement({control, customerPin}: PinPlacementProps) {
             <Banner
               icon={SearchX}
               tone="warning"
-              message="Couldn’t find that address. Place the pin on the house."
+              message="Couldn’t look up that address. Place the pin on the house."
             />
           </View>
         )}
@@ -69,7 +77,7 @@ export function PinPlacement({control, customerPin}: PinPlacementProps) {
         </AppText>
         <Button
           label="Use this spot"
-          isDisabled={!isCloseEnough}
+          isDisabled={isMoving || !isCloseEnough}
           onPress={() => {
             movePin(camera.center);
             closePlacement();
