@@ -19,6 +19,7 @@ async function simulateAccess(...failingModes: Options['storage'][]) {
 
 export function addStorageFaults(repository: Repository): Repository {
   return {
+    ...repository,
     async loadCollections() {
       await simulateAccess('failReads', 'newerFormat');
       return repository.loadCollections();

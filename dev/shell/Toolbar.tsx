@@ -15,7 +15,7 @@ export function Toolbar() {
       <strong>Porchlight preview</strong>
       {OPTION_NAMES.map(name => (
         <div key={name}>
-          <label htmlFor={name}>{name}</label>
+          <label htmlFor={name}>{name.replace(/[A-Z]/g, ' $&')}</label>
           <select
             id={name}
             value={options[name]}

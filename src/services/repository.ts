@@ -37,6 +37,8 @@ export interface Repository {
   loadDayLog: (date: LocalDate) => Promise<DayLog | null>;
   /** Resolves to one summary per stored log, in no particular order. */
   loadSummaries: () => Promise<DaySummary[]>;
+  /** Whether `saveChanges` would reject `changes` as too large. */
+  exceedsSizeLimit: (changes: RecordChanges) => boolean;
   /** Writes `changes` in one transaction. Calls must not overlap. */
   saveChanges: (changes: RecordChanges) => Promise<void>;
 }

@@ -33,8 +33,6 @@ export interface RouteState {
   nextStop: PendingStop | null;
 }
 
-export type RouteStore = ReturnType<typeof createRouteStore>;
-
 function getSelectedDate({today, records}: RecordsState): LocalDate {
   return getUpcomingDate(today, records.settings.lastDayFilter);
 }

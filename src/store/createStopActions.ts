@@ -27,10 +27,11 @@ export function createStopActions(
   }
 
   return {
-    tickStop: (entry: LogEntry) => changeStatus(entry, 'delivered'),
-    deliverStop: (entry: LogEntry) =>
+    markDelivered: (entry: LogEntry) => changeStatus(entry, 'delivered'),
+    markDeliveredWithUndo: (entry: LogEntry) =>
       changeStatus(entry, 'delivered', 'Delivered'),
-    skipStop: (entry: LogEntry) => changeStatus(entry, 'skipped', 'Skipped'),
-    restoreStop: (entry: LogEntry) => changeStatus(entry, 'pending'),
+    markSkippedWithUndo: (entry: LogEntry) =>
+      changeStatus(entry, 'skipped', 'Skipped'),
+    markPending: (entry: LogEntry) => changeStatus(entry, 'pending'),
   };
 }

@@ -32,7 +32,7 @@ export const isVacation = createObjectGuard<Vacation>({
   createdAt: isString,
 });
 
-export function isDateInRange(range: DateRange, date: LocalDate): boolean {
+function isDateInRange(range: DateRange, date: LocalDate): boolean {
   return (
     range.startDate <= date && (range.endDate === null || date <= range.endDate)
   );

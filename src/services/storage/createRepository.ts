@@ -17,6 +17,7 @@ import {
 import {decodeDayLog, isStoredDayLog} from './dayLogFormat';
 import {
   DAY_LOG_KEY_PREFIX,
+  exceedsSizeLimit,
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
   getDayLogKey,
@@ -134,5 +135,11 @@ export function createRepository(storage: KeyValueStorage): Repository {
     indexes.forEach((index, key) => cachedIndexes.set(key, index));
   }
 
-  return {loadCollections, loadDayLog, loadSummaries, saveChanges};
+  return {
+    loadCollections,
+    loadDayLog,
+    loadSummaries,
+    saveChanges,
+    exceedsSizeLimit,
+  };
 }

@@ -2,7 +2,6 @@ import pLimit from 'p-limit';
 import {createStore} from 'zustand';
 import {createDayLog, type DayLog} from '@/entities/day-log/dayLog';
 import {NewerFormatError, type Repository} from '@/services/repository';
-import {exceedsSizeLimit} from '@/services/storage/storageFormat';
 import {
   getCurrentDate,
   getCurrentTimestamp,
@@ -161,7 +160,7 @@ export function createRecordsStore(
     }
     // Once applied, an oversized value would make every later write fail. Logs
     // need no check: an entry is always smaller than its customer's record.
-    if (exceedsSizeLimit({...changes, dayLogs: []})) {
+    if (repository.exceedsSizeLimit({...changes, dayLogs: []})) {
       onSizeLimitExceeded?.();
       return false;
     }

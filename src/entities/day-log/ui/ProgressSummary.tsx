@@ -23,9 +23,7 @@ export function ProgressSummary({counts, metric}: ProgressSummaryProps) {
           </AppText>
           {` ${metric}`}
         </AppText>
-        <AppText
-          variant="secondary"
-          color="onHeaderSecondary">
+        <AppText variant="secondary" color="onHeaderSecondary">
           {joinDetails(
             late > 0 && `${late} late`,
             skipped > 0 && `${skipped} skipped`,

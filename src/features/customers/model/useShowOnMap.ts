@@ -1,15 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import type {Customer} from '@/entities/customer/customer';
+import {isScheduledOnDate} from '@/entities/day-log/schedule';
 import {formatDate} from '@/shared/lib/dates';
 import {useStores} from '@/store/storeHooks';
 
-export function useShowOnMap({id, lat, lng}: Customer): () => void {
+export function useShowOnMap(customer: Customer): () => void {
   const navigation = useNavigation();
-  const {routeStore, viewStore} = useStores();
+  const {recordsStore, routeStore, viewStore} = useStores();
 
   return function showOnMap() {
-    const {date, scheduledCustomers} = routeStore.getState();
-    if (!scheduledCustomers.some(customer => customer.id === id)) {
+    const {lat, lng} = customer;
+    const {date} = routeStore.getState();
+    const {vacations} = recordsStore.getState().records;
+    if (!isScheduledOnDate(customer, vacations, date)) {
       viewStore.showNotice(
         `No marker here: not due on ${formatDate(date, 'weekday')}`,
       );

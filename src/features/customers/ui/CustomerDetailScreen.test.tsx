@@ -143,3 +143,15 @@ describe('deleting', () => {
     expect(screen.getByRole('heading', {name: '1 Maple Avenue'})).toBeVisible();
   });
 });
+
+test('repeats an address that is too long for the header', async () => {
+  const address = '1 Maple Avenue, The Old Coach House, rear entrance';
+  await renderApp({customers: [buildCustomer({address})]});
+
+  await openCustomer(address);
+
+  const lineLimits = screen
+    .getAllByText(address)
+    .map(text => text.props.numberOfLines);
+  expect(lineLimits).toEqual([2, undefined]);
+});

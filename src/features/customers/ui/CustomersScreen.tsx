@@ -94,12 +94,14 @@ export function CustomersScreen() {
         {customerCount > 0 && <SearchInput query={query} onChange={setQuery} />}
       </ScreenHeader>
       {renderContent()}
-      {!hasNoMatches && (<Touchable
-        aria-label="Add customer"
-        onPress={() => navigation.navigate('CustomerForm', {})}
-        style={styles.addButton}>
-        <Icon icon={Plus} color="onAccent" size={28} strokeWidth={2.5} />
-      </Touchable>)}
+      {!hasNoMatches && (
+        <Touchable
+          aria-label="Add customer"
+          onPress={() => navigation.navigate('CustomerForm', {})}
+          style={styles.addButton}>
+          <Icon icon={Plus} color="onAccent" size={28} strokeWidth={2.5} />
+        </Touchable>
+      )}
       <NoticeSnackbar style={styles.snackbar} />
     </Screen>
   );

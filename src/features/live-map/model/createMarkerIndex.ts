@@ -20,12 +20,10 @@ export interface Cluster extends Coordinate {
   stopCount: number;
 }
 
-export interface MarkerSelection {
+interface MarkerSelection {
   customerIds: string[];
   clusters: Cluster[];
 }
-
-export type MarkerIndex = ReturnType<typeof createMarkerIndex>;
 
 type Bounds = [west: number, south: number, east: number, north: number];
 

@@ -12,7 +12,9 @@ export function useNextStopCard({customerId, entry}: PendingStop) {
 
   return {
     lastComplaint,
-    deliverStop: () => runUnlessRepeated(() => stopActions.deliverStop(entry)),
-    skipStop: () => runUnlessRepeated(() => stopActions.skipStop(entry)),
+    deliverStop: () =>
+      runUnlessRepeated(() => stopActions.markDeliveredWithUndo(entry)),
+    skipStop: () =>
+      runUnlessRepeated(() => stopActions.markSkippedWithUndo(entry)),
   };
 }

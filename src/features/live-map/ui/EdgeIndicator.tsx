@@ -23,7 +23,9 @@ export function EdgeIndicator({layout, onPress}: EdgeIndicatorProps) {
   const hasNotice = useViewState(state => state.notice !== null);
   const bottomInset = layout.bottomInset + (hasNotice ? NOTICE_HEIGHT : 0);
   const indicator =
-    camera && stop && getEdgeIndicator(camera, {...layout, bottomInset}, stop.customer);
+    camera &&
+    stop &&
+    getEdgeIndicator(camera, {...layout, bottomInset}, stop.customer);
   if (!indicator) {
     return null;
   }

@@ -42,9 +42,9 @@ export function MarkerSheet({customer, onSelect}: MarkerSheetProps) {
 
   function toggleStatus(logEntry: LogEntry) {
     if (logEntry.status === 'pending') {
-      stopActions.deliverStop(logEntry);
+      stopActions.markDeliveredWithUndo(logEntry);
     } else {
-      stopActions.restoreStop(logEntry);
+      stopActions.markPending(logEntry);
     }
     closeSheet();
   }

@@ -22,7 +22,7 @@ export function StopCheckbox({entry, address, actions}: StopCheckboxProps) {
       aria-checked={isDelivered}
       disabled={entry.status === 'skipped'}
       onPress={() =>
-        (isDelivered ? actions.restoreStop : actions.tickStop)(entry)
+        (isDelivered ? actions.markPending : actions.markDelivered)(entry)
       }
       style={styles.touchArea}>
       <View style={[styles.box, isDelivered && styles.checkedBox]}>

@@ -65,7 +65,6 @@ export const StopRow = memo(function StopRow({
             aria-hidden
             tabIndex={-1}
             disabled={!customer}
-            hitSlop={{left: 12}}
             onPressIn={() => {
               if (canStartDrag()) {
                 startDrag();
@@ -113,7 +112,7 @@ export const StopRow = memo(function StopRow({
               label={`Skip ${address}`}
               icon={X}
               color="textSecondary"
-              onPress={() => actions.skipStop(entry)}
+              onPress={() => actions.markSkippedWithUndo(entry)}
             />
           ) : (
             <View style={styles.trailing}>
@@ -122,7 +121,7 @@ export const StopRow = memo(function StopRow({
                 <TextButton
                   label="Restore"
                   accessibleName={`Restore ${address}`}
-                  onPress={() => actions.restoreStop(entry)}
+                  onPress={() => actions.markPending(entry)}
                 />
               )}
             </View>
