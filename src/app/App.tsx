@@ -3,6 +3,7 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {ServicesContext, type Services} from '@/services/services';
+import {ThemeProvider} from '@/shared/theme/ThemeProvider';
 import {createStores} from '@/store/createStores';
 import {StoresContext, useRecordsState, useStores} from '@/store/storeHooks';
 import {AppNavigation} from './navigation/AppNavigation';
@@ -24,9 +25,11 @@ export function App({services}: {services: Services}) {
     <GestureHandlerRootView style={styles.root}>
       <ServicesContext value={services}>
         <StoresContext value={stores}>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <AppContent />
-          </ErrorBoundary>
+          <ThemeProvider>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <AppContent />
+            </ErrorBoundary>
+          </ThemeProvider>
         </StoresContext>
       </ServicesContext>
     </GestureHandlerRootView>

@@ -1,8 +1,12 @@
-import {StyleSheet, useColorScheme} from 'react-native';
+import {createContext, use} from 'react';
+import {StyleSheet} from 'react-native';
 import {DARK_COLORS, LIGHT_COLORS, type ThemeColors} from './colors';
 
+/** One value for the whole app, so that every component switches together. */
+export const DarkThemeContext = createContext(false);
+
 export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
+  return use(DarkThemeContext);
 }
 
 export function useThemeColors(): ThemeColors {

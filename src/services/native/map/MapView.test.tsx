@@ -6,6 +6,7 @@ import {
   getCoordinateAtOffset,
   getMetersPerDp,
 } from '@/shared/lib/mapProjection';
+import {ThemeProvider} from '@/shared/theme/ThemeProvider';
 import {fromLatLng, toLatLng} from './cameraAdapter';
 import {MapView} from './MapView';
 
@@ -87,7 +88,7 @@ function renderMap(overrides = {}) {
     onLongPress: jest.fn(),
     ...overrides,
   };
-  render(<MapView {...props} />);
+  render(<MapView {...props} />, {wrapper: ThemeProvider});
   setHeight(760);
   return {
     ...props,
