@@ -13,6 +13,7 @@ import {Icon} from '@/shared/ui/Icon';
 import {Screen} from '@/shared/ui/Screen';
 import {ScreenHeader} from '@/shared/ui/ScreenHeader';
 import {Touchable} from '@/shared/ui/Touchable';
+import {useOpenMapAction} from '@/shared/useOpenMapAction';
 import {NoticeSnackbar} from '@/store/ui/NoticeSnackbar';
 import {useCustomerList} from '../model/useCustomerList';
 import {CustomerRow} from './CustomerRow';
@@ -23,6 +24,7 @@ const ADD_BUTTON_SIZE = 60;
 export function CustomersScreen() {
   const styles = useStyles();
   const navigation = useNavigation();
+  const openMapAction = useOpenMapAction();
   const {customerCount, matches, activeVacations, query, setQuery} =
     useCustomerList();
   const openCustomer = useCallback(
@@ -44,10 +46,7 @@ export function CustomersScreen() {
         <EmptyState
           icon={MapPin}
           title={NO_CUSTOMERS_MESSAGE}
-          action={{
-            label: 'Open the map',
-            onPress: () => navigation.navigate('Tabs', {screen: 'Map'}),
-          }}
+          action={openMapAction}
         />
       );
     }

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -10,6 +9,7 @@ import {EmptyState} from '@/shared/ui/EmptyState';
 import {LoadingState} from '@/shared/ui/LoadingState';
 import {Screen} from '@/shared/ui/Screen';
 import {ScreenHeader} from '@/shared/ui/ScreenHeader';
+import {useOpenMapAction} from '@/shared/useOpenMapAction';
 import {NoticeSnackbar} from '@/store/ui/NoticeSnackbar';
 import type {LogRow} from '../model/logRows';
 import {useLogRows} from '../model/useLogs';
@@ -50,17 +50,14 @@ function renderRow({item}: {item: LogRow}) {
 }
 
 const LogList = memo(function LogList({rows}: {rows: LogRow[]}) {
-  const navigation = useNavigation();
+  const openMapAction = useOpenMapAction();
   if (rows.length === 0) {
     return (
       <EmptyState
         icon={CalendarDays}
         title="No logs yet"
         message="Each day with deliveries is kept here, with the time of every stop."
-        action={{
-          label: 'Open the map',
-          onPress: () => navigation.navigate('Tabs', {screen: 'Map'}),
-        }}
+        action={openMapAction}
       />
     );
   }

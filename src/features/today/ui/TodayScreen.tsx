@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -17,6 +16,7 @@ import {EmptyState} from '@/shared/ui/EmptyState';
 import {Screen} from '@/shared/ui/Screen';
 import {ScreenHeader} from '@/shared/ui/ScreenHeader';
 import {TextButton} from '@/shared/ui/TextButton';
+import {useOpenMapAction} from '@/shared/useOpenMapAction';
 import {useRecords, useRouteState, useStores} from '@/store/storeHooks';
 import {NoticeSnackbar} from '@/store/ui/NoticeSnackbar';
 import {useDaySelection} from '@/store/useDaySelection';
@@ -82,13 +82,9 @@ export function TodayScreen() {
 }
 
 function EmptyRoute({isToday}: {isToday: boolean}) {
-  const navigation = useNavigation();
   const hasCustomers = useRecords(({customers}) => customers.length > 0);
   const {selectTomorrow} = useDaySelection();
-  const openMapAction = {
-    label: 'Open the map',
-    onPress: () => navigation.navigate('Tabs', {screen: 'Map'}),
-  };
+  const openMapAction = useOpenMapAction();
 
   if (!hasCustomers) {
     return (
