@@ -1,15 +1,13 @@
 import {useMemo} from 'react';
-import {getLastComplaint} from '@/entities/complaint/complaint';
 import {isSameLocation, type Customer} from '@/entities/customer/customer';
 import {sortByRouteOrder} from '@/entities/customer/routeOrder';
 import {useRecords, useRouteState} from '@/store/storeHooks';
+import {useLastComplaint} from './useLastComplaint';
 
 export function useMarkerSheet(customer: Customer) {
   const customers = useRecords(records => records.customers);
   const stops = useRouteState(state => state.stops);
-  const lastComplaint = useRecords(({complaints}) =>
-    getLastComplaint(complaints, customer.id),
-  );
+  const lastComplaint = useLastComplaint(customer.id);
   const neighbors = useMemo(
     () =>
       sortByRouteOrder(

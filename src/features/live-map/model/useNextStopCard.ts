@@ -1,13 +1,11 @@
-import {getLastComplaint} from '@/entities/complaint/complaint';
 import type {PendingStop} from '@/entities/day-log/nextStop';
-import {useRecords, useStores} from '@/store/storeHooks';
+import {useStores} from '@/store/storeHooks';
 import {useTapGuard} from './tapGuard';
+import {useLastComplaint} from './useLastComplaint';
 
 export function useNextStopCard({customerId, entry}: PendingStop) {
   const {stopActions} = useStores();
-  const lastComplaint = useRecords(({complaints}) =>
-    getLastComplaint(complaints, customerId),
-  );
+  const lastComplaint = useLastComplaint(customerId);
   const runUnlessRepeated = useTapGuard();
 
   return {
