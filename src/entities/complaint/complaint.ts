@@ -19,7 +19,7 @@ export const COMPLAINT_CATEGORIES = [
   'other',
 ] as const;
 
-export type ComplaintCategory = (typeof COMPLAINT_CATEGORIES)[number];
+type ComplaintCategory = (typeof COMPLAINT_CATEGORIES)[number];
 
 export const COMPLAINT_CATEGORY_LABELS: Record<ComplaintCategory, string> = {
   missed: 'Missed',

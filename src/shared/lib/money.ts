@@ -1,4 +1,4 @@
-export type AmountParseResult =
+type AmountParseResult =
   | {cents: number}
   | {error: 'empty' | 'ambiguous' | 'tooManyDecimals' | 'negative' | 'invalid'};
 

@@ -3,7 +3,7 @@ import {createContext, use} from 'react';
 const REPEAT_TAP_INTERVAL_MS = 500;
 
 /** Runs `action` unless another guarded action ran within the last 500 ms. */
-export type TapGuard = (action: () => void) => void;
+type TapGuard = (action: () => void) => void;
 
 /**
  * The cards and the marker sheet share one guard: a tap replaces its own button,
